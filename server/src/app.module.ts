@@ -1,0 +1,42 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { ConfigModule } from '@nestjs/config';
+
+import { AuthModule } from './auth/auth.module.js';
+import type { AppConfig } from './config/app.config.js';
+import { DatabaseModule } from './database/database.module.js';
+import { HealthModule } from './health/health.module.js';
+import { HttpModule } from './http/http.module.js';
+import { PlacesModule } from './places/places.module.js';
+import { SharingModule } from './sharing/sharing.module.js';
+import { SubscriptionModule } from './subscription/subscription.module.js';
+import { SyncModule } from './sync/sync.module.js';
+
+/** Everything that differs between the production, development and test entry points. */
+export interface AppOptions {
+  config: AppConfig;
+}
+
+@Module({})
+export class AppModule {
+  static register({ config }: AppOptions): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [
+        ConfigModule.forRoot({
+          isGlobal: true,
+          ignoreEnvFile: true,
+          skipProcessEnv: true,
+          load: [() => config],
+        }),
+        DatabaseModule,
+        HttpModule,
+        HealthModule,
+        PlacesModule,
+        AuthModule,
+        SubscriptionModule,
+        SyncModule,
+        SharingModule,
+      ],
+    };
+  }
+}

@@ -1,0 +1,6 @@
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\p{Cc}]/gu, '');
+}

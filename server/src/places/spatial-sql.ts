@@ -1,0 +1,26 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
+
+import {
+  type BoundingBox,
+  type Coordinates,
+  EARTH_RADIUS_M,
+  splitAtAntimeridian,
+} from './geometry.js';
+
+/** A condition that the GiST index on `location` can answer. */
+export function isInBox(location: Column, box: BoundingBox): SQL {
+  const conditions = splitAtAntimeridian(box).map(
+    ({ west, south, east, north }) =>
+      sql`${location} <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
+  );
+
+  return sql`(${sql.join(conditions, sql` OR `)})`;
+}
+
+/** Haversine distance. The `<->` operator measures degrees, which misorders away from the equator. */
+export function getDistanceM(location: Column, { lat, lng }: Coordinates): SQL<number> {
+  return sql`${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(
+    sind((${location}[1] - ${lat}) / 2) ^ 2 +
+    cosd(${location}[1]) * cosd(${lat}) * sind((${location}[0] - ${lng}) / 2) ^ 2
+  )))`;
+}
