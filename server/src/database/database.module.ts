@@ -11,7 +11,7 @@ import { connectDatabase, DATABASE, type Database, InjectDatabase } from './data
       provide: DATABASE,
       inject: [ConfigService],
       useFactory: (config: ConfigService<DatabaseConfig, true>) =>
-        connectDatabase(config.get('DATABASE_URL'), config.get('DATABASE_POOL_SIZE')),
+        connectDatabase(config.get('DATABASE_URL'), { max: config.get('DATABASE_POOL_SIZE') }),
     },
   ],
   exports: [DATABASE],

@@ -1,6 +1,6 @@
 import { Inject, Logger } from '@nestjs/common';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool } from 'pg';
+import { Pool, type PoolConfig } from 'pg';
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -9,15 +9,16 @@ export const DATABASE = Symbol('DATABASE');
 export const InjectDatabase = (): ParameterDecorator => Inject(DATABASE);
 
 const CONNECTION_TIMEOUT_MS = 8_000;
+const COLUMN_CASING = 'snake_case';
 
 const logger = new Logger('Database');
 
-export function connectDatabase(databaseUrl: string, poolSize?: number): Database {
+export function connectDatabase(databaseUrl: string, poolConfig: PoolConfig = {}): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
-    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    ...poolConfig,
   });
 
   // A dropped connection emits 'error' on its client and, if idle, on the pool too.
@@ -27,7 +28,21 @@ export function connectDatabase(databaseUrl: string, poolSize?: number): Databas
   });
   pool.on('error', () => logger.debug('Removed an idle connection from the pool'));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: COLUMN_CASING });
+
+  // Drizzle 0.45 never releases a pooled client whose BEGIN fails, so dropped connections would
+  // exhaust the pool. Given a single client, it leaves the release to its caller.
+  database.transaction = async (operation, config) => {
+    const client = await pool.connect();
+
+    try {
+      return await drizzle({ client, casing: COLUMN_CASING }).transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+
+  return database;
 }
 
 /** Runs `operation` on a pool of its own, for commands that run outside the Nest application. */

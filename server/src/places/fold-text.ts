@@ -1,6 +1,39 @@
+const APOSTROPHES = /[‘’ʻʼ`´′]/g;
+
+// Only marks that people omit when typing: accents, Arabic and Hebrew vowel points, and emoji
+// variation selectors. The marks of Devanagari, Thai and kana distinguish words, so they stay.
+const OPTIONAL_MARKS =
+  /[\u0300-\u036f]|[\u064b-\u065f]|[\u05b0-\u05bd]|[\u05c1-\u05c2]|[\ufe00-\ufe0f]/g;
+
+/** Letters that Unicode normalization does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+};
+
+/** Also replaces control characters, because PostgreSQL rejects NUL in text. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** Removes case and accents. PostgreSQL's lower() would depend on the database's locale. */
 export function foldText(text: string): string {
-  return text
+  const foldedText = text
+    .replace(APOSTROPHES, "'")
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f\p{Cc}]/gu, '');
+    .replace(OPTIONAL_MARKS, '')
+    .replace(/\P{ASCII}/gu, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .normalize('NFC');
+
+  return collapseWhitespace(foldedText);
 }

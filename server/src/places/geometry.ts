@@ -13,7 +13,7 @@ export interface BoundingBox {
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Maps a longitude that is at most one turn out of range into -180..180. */
 export function wrapLongitude(lng: number): number {
