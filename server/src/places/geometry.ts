@@ -20,10 +20,23 @@ export function wrapLongitude(lng: number): number {
   return Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng;
 }
 
-export function getBoxCenter({ west, south, east, north }: BoundingBox): Coordinates {
-  const width = west <= east ? east - west : east - west + 360;
+export function getBoxCenter(box: BoundingBox): Coordinates {
+  return {
+    lat: (box.south + box.north) / 2,
+    lng: wrapLongitude(box.west + getWidthDegrees(box) / 2),
+  };
+}
 
-  return { lat: (south + north) / 2, lng: wrapLongitude(west + width / 2) };
+/** Returns half the length of the longer side, measured through the center. */
+export function getBoxRadiusM(box: BoundingBox): number {
+  const longitudeScale = Math.cos(getBoxCenter(box).lat * RADIANS_PER_DEGREE);
+  const sideDegrees = Math.max(box.north - box.south, getWidthDegrees(box) * longitudeScale);
+
+  return (sideDegrees / 2) * RADIANS_PER_DEGREE * EARTH_RADIUS_M;
+}
+
+function getWidthDegrees({ west, east }: BoundingBox): number {
+  return west <= east ? east - west : east - west + 360;
 }
 
 /** Returns the smallest box that contains every point within `radiusM` of `center`. */

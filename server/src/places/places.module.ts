@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
 
 import { PlaceSearchService } from './place-search.service.js';
+import { PlacesDatabase } from './places-database.js';
 import { PlacesController } from './places.controller.js';
 import { ReverseLookupService } from './reverse-lookup.service.js';
 
 @Module({
   controllers: [PlacesController],
-  providers: [PlaceSearchService, ReverseLookupService],
+  providers: [PlacesDatabase, PlaceSearchService, ReverseLookupService],
 })
 export class PlacesModule {}

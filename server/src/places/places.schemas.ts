@@ -13,6 +13,7 @@ export const PLACE_CATEGORIES = [
 
 /** The limit of a saved place's name, which a lookup result must fit. */
 export const MAX_NAME_LENGTH = 80;
+export const MAX_RESULT_COUNT = 50;
 
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);

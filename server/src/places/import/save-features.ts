@@ -32,7 +32,7 @@ export async function vacuumPlaceTables(database: Database): Promise<void> {
 }
 
 // The rows travel as one JSON parameter, because a statement takes at most 65,535 parameters.
-async function upsertPlaces(executor: Executor, rows: OsmPlaceRow[]): Promise<void> {
+export async function upsertPlaces(executor: Executor, rows: OsmPlaceRow[]): Promise<void> {
   await executor
     .insert(osmPlaceTable)
     .select(
