@@ -1,0 +1,14 @@
+import type { NetworkMonitor } from '../../src/services/NetworkMonitor';
+
+export const browserNetwork: NetworkMonitor = {
+  addListener(listener) {
+    const controller = new AbortController();
+    const reportState = (): void => listener(navigator.onLine);
+
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+
+    return () => controller.abort();
+  },
+};

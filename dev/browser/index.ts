@@ -1,0 +1,7 @@
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { Preview } from './Preview';
+
+registerRootComponent(Preview);

@@ -1,0 +1,3 @@
+import type { FakeRoute } from './fakeRoute';
+
+export const placeRoutes: FakeRoute[] = [];

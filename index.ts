@@ -1,0 +1,4 @@
+import { createPhoneServices } from './src/platform/createPhoneServices';
+import { registerApp } from './src/platform/registerApp';
+
+registerApp(createPhoneServices());

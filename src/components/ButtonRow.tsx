@@ -1,0 +1,18 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../styles/tokens';
+
+/** Fills its width with buttons, and stacks them when their labels do not fit side by side. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,20 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '../contexts/ThemeContext';
+import type { ColorName } from '../styles/themes';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control around it carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+const accountSchema = z.object({
+  userId: z.string(),
+  userCode: z.string(),
+  provider: z.enum(['apple', 'google']),
+});
+
+const subscriptionSchema = z.object({
+  status: z.enum(['none', 'active', 'past_due', 'canceled']),
+  /** The end of plan access, grace periods and refunds included. */
+  currentPeriodEnd: z.number().nullable(),
+});
+
+export const sessionSchema = z.object({
+  status: z.enum(['signedOut', 'signedIn', 'expired']),
+  /** The account that signed in last. It and its subscription outlive a sign-out. */
+  account: accountSchema.nullable(),
+  subscription: subscriptionSchema,
+});
+
+export type Account = z.infer<typeof accountSchema>;
+export type Subscription = z.infer<typeof subscriptionSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+
+export const INITIAL_SESSION: Session = {
+  status: 'signedOut',
+  account: null,
+  subscription: { status: 'none', currentPeriodEnd: null },
+};
+
+export function hasPlanAccess({ status, currentPeriodEnd }: Subscription, now: number): boolean {
+  return status !== 'none' && currentPeriodEnd !== null && currentPeriodEnd > now;
+}

@@ -1,0 +1,3 @@
+export function useSyncSummary(): string | null {
+  return null;
+}

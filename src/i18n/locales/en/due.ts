@@ -1,0 +1,15 @@
+export const due = {
+  states: { neverVisited: 'Never visited', due: 'Due', notYet: 'Not yet' },
+  dueToday: 'Due today',
+  overdue_one: '{{count, number}} day overdue',
+  overdue_other: '{{count, number}} days overdue',
+  dueIn_one: 'Due tomorrow',
+  dueIn_other: 'Due in {{count}} days',
+  visitedToday: 'Visited today',
+  saved_zero: 'Never visited, saved today',
+  saved_one: 'Never visited, saved yesterday',
+  saved_other: 'Never visited, saved {{count, number}} days ago',
+  lastVisit_zero: 'Last visit today',
+  lastVisit_one: 'Last visit yesterday',
+  lastVisit_other: 'Last visit {{count, number}} days ago',
+} as const;

@@ -1,0 +1,6 @@
+import type { FileService } from '../services/FileService';
+
+export const phoneFiles: FileService = {
+  pickFile: async () => null,
+  shareFile: async () => undefined,
+};

@@ -1,0 +1,13 @@
+import type { LocationFix } from '../domain/locationFix';
+
+export type LocationFailure = 'denied' | 'servicesOff' | 'timeout' | 'unavailable';
+
+export type LocationResult =
+  { outcome: 'located'; fix: LocationFix } | { outcome: LocationFailure };
+
+export interface LocationService {
+  /** Asks for foreground permission if needed, then reads the position once. Never rejects. */
+  requestFix(): Promise<LocationResult>;
+  /** Opens the system settings page on which the user can resolve `failure`. */
+  openSettings(failure: 'denied' | 'servicesOff'): Promise<void>;
+}

@@ -1,0 +1,27 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { DatePicker } from './DatePicker';
+import type { FileService } from './FileService';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { LocationService } from './LocationService';
+import type { MapView } from './MapView';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { TokenStorage } from './TokenStorage';
+
+export interface ApiConnection {
+  baseUrl: string;
+  /** Replaces the HTTP transport. */
+  adapter?: AxiosAdapter;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  api: ApiConnection;
+  network: NetworkMonitor;
+  location: LocationService;
+  files: FileService;
+  MapView: MapView;
+  DatePicker: DatePicker;
+}

@@ -1,0 +1,73 @@
+import { useImperativeHandle, useState } from 'react';
+import { Pressable, Text, View } from 'react-native';
+
+import type { Bounds, Camera } from '../../src/domain/geo';
+import type { MapViewProps } from '../../src/services/MapView';
+import { getDueColor } from '../../src/styles/dueColor';
+
+export function getFakeBounds({ lat, lng, zoom }: Camera): Bounds {
+  const halfSpan = 180 / 2 ** zoom;
+
+  return {
+    west: lng - halfSpan,
+    south: lat - halfSpan,
+    east: lng + halfSpan,
+    north: lat + halfSpan,
+  };
+}
+
+/**
+ * Renders pins as a plain list of buttons labeled `Pin: <name>`, each in its due color.
+ * A press on "Map surface" is a tap at the camera's position, and a `pan` event on it moves the camera.
+ */
+export function FakeMapView({ ref, ...props }: MapViewProps) {
+  const [camera, setCamera] = useState(props.initialCamera);
+  const center = { lat: camera.lat, lng: camera.lng };
+
+  function panTo(nextCamera: Camera) {
+    setCamera(nextCamera);
+    props.onCameraChange(nextCamera);
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: ({ lat, lng, zoom = camera.zoom }) => panTo({ lat, lng, zoom }),
+    getCamera: async () => camera,
+    getVisibleBounds: async () => getFakeBounds(camera),
+  }));
+
+  function pressPinsAt({ lat, lng }) {
+    const statuses = props.places.filter(({ place }) => place.lat === lat && place.lng === lng);
+
+    props.onPlacesPress(statuses.map(({ place }) => place.id));
+  }
+
+  return (
+    <View>
+      <Pressable
+        aria-label="Map surface"
+        onPress={() => props.onMapPress(center)}
+        onLongPress={() => props.onMapLongPress(center)}
+        onPan={panTo}
+      />
+      <Text>{`Camera: ${camera.lat}, ${camera.lng}, zoom ${camera.zoom}`}</Text>
+      {props.places.map(({ place, dueRatio }) => (
+        <Pressable
+          key={place.id}
+          aria-label={`Pin: ${place.name}`}
+          aria-selected={place.id === props.selectedPlace?.place.id}
+          style={{ backgroundColor: getDueColor(dueRatio) }}
+          onPress={() => pressPinsAt(place)}
+        />
+      ))}
+      {props.searchMarkers.map(({ providerId, name }) => (
+        <Pressable
+          key={providerId}
+          aria-label={`Marker: ${name}`}
+          onPress={() => props.onSearchMarkerPress(providerId)}
+        />
+      ))}
+      {props.draftPin && <View aria-label="Draft pin" />}
+      {props.userPosition && <View aria-label="User position" />}
+    </View>
+  );
+}
