@@ -1,7 +1,7 @@
+import { METERS_PER_MILE } from '../domain/nearbyRadius';
 import type { DistanceUnit } from '../domain/settings';
 import { i18n } from '.';
 
-export const METERS_PER_MILE = 1609.344;
 const METERS_PER_KILOMETER = 1000;
 const METERS_PER_FOOT = 0.3048;
 const MIN_DISPLAYED_MILES = 0.1;
