@@ -8,6 +8,7 @@ import { migrateDatabase } from '../src/database/migrate-database.js';
 import { createDatabaseIfMissing, PostgresUnreachableError } from './database-admin.js';
 import { seedDemoCity } from './demo-city/seed-demo-city.js';
 import { getDevConfig } from './dev-config.js';
+import { STAND_IN_VERIFIERS } from './stand-in-verifiers.js';
 
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -23,7 +24,7 @@ async function startDevServer(): Promise<void> {
     await runWithDatabase(config.DATABASE_URL, seedDemoCity);
   }
 
-  const app = await createApp(AppModule.register({ config }), {
+  const app = await createApp(AppModule.register({ config, ...STAND_IN_VERIFIERS }), {
     cors: { origin: PREVIEW_ORIGIN },
     logger: ['warn', 'error', 'fatal'],
   });

@@ -4,12 +4,15 @@ import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 
 import { getDevConfig } from '../dev/dev-config.js';
+import { STAND_IN_VERIFIERS } from '../dev/stand-in-verifiers.js';
 import { AppModule } from '../src/app.module.js';
 
 const OUTPUT_FILE = new URL('../openapi.json', import.meta.url);
 
+const rootModule = AppModule.register({ config: getDevConfig(), ...STAND_IN_VERIFIERS });
+
 // Preview mode reads the routes without instantiating any provider.
-const app = await NestFactory.create(AppModule.register({ config: getDevConfig() }), {
+const app = await NestFactory.create(rootModule, {
   preview: true,
   logger: ['error'],
 });

@@ -5,7 +5,6 @@ import { databaseConfigSchema } from '../database/database.config.js';
 import { httpConfigSchema } from '../http/http.config.js';
 import { placesConfigSchema } from '../places/places.config.js';
 import { sharingConfigSchema } from '../sharing/sharing.config.js';
-import { subscriptionConfigSchema } from '../subscription/subscription.config.js';
 import { syncConfigSchema } from '../sync/sync.config.js';
 
 /** The settings that every entry point needs. Each feature declares its own. */
@@ -14,7 +13,6 @@ export const appConfigSchema = z.object({
   ...databaseConfigSchema.shape,
   ...placesConfigSchema.shape,
   ...authConfigSchema.shape,
-  ...subscriptionConfigSchema.shape,
   ...syncConfigSchema.shape,
   ...sharingConfigSchema.shape,
 });

@@ -1,0 +1,51 @@
+import type { SubscriptionRow } from './subscription.table.js';
+
+export type Plan = Pick<SubscriptionRow, 'status' | 'currentPeriodEnd'>;
+
+export const NO_PLAN: Plan = { status: 'none', currentPeriodEnd: null };
+
+export const DAY_MS = 86_400_000;
+const MIN_REQUEST_INTERVAL_MS = 60_000;
+/** How long an auto-renewing plan counts as renewed while the store cannot confirm it. */
+const OUTAGE_GRACE_MS = 3 * DAY_MS;
+
+/** The only rule for plan access. The verifiers express every store state in these two fields. */
+export function hasPlanAccess({ status, currentPeriodEnd }: Plan, now: Date): boolean {
+  return status !== 'none' && currentPeriodEnd !== null && currentPeriodEnd > now;
+}
+
+export function needsStoreCheck(subscription: SubscriptionRow, now: Date): boolean {
+  if (now.getTime() - subscription.requestedAt.getTime() < MIN_REQUEST_INTERVAL_MS) {
+    return false;
+  }
+
+  return (
+    !hasPlanAccess(subscription, now) || now.getTime() - subscription.checkedAt.getTime() >= DAY_MS
+  );
+}
+
+/** Returns the plan of the subscription whose access ends last. */
+export function selectPlan(subscriptions: SubscriptionRow[], now: Date): Plan {
+  const plans = subscriptions.map((subscription) => applyOutageGrace(subscription, now));
+
+  return plans.toSorted((first, second) => getEndTime(second) - getEndTime(first))[0] ?? NO_PLAN;
+}
+
+function getEndTime(plan: Plan): number {
+  return plan.currentPeriodEnd?.getTime() ?? 0;
+}
+
+function applyOutageGrace(
+  { status, currentPeriodEnd, checkedAt }: SubscriptionRow,
+  now: Date,
+): Plan {
+  const isRenewalUnconfirmed =
+    status === 'active' &&
+    currentPeriodEnd !== null &&
+    currentPeriodEnd <= now &&
+    checkedAt < currentPeriodEnd;
+
+  return isRenewalUnconfirmed
+    ? { status, currentPeriodEnd: new Date(currentPeriodEnd.getTime() + OUTAGE_GRACE_MS) }
+    : { status, currentPeriodEnd };
+}
