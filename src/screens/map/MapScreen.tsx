@@ -9,6 +9,7 @@ import { useMapFocus } from '../../contexts/MapFocusContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../contexts/StoreContext';
 import type { Camera, Coordinates } from '../../domain/geo';
+import { createDraft } from '../../domain/placeDraft';
 import { usePlaceStatus, useRankedPlaces } from '../../hooks/useRankedPlaces';
 import { updateSettings } from '../../store/actions/settingsActions';
 import { spacing } from '../../styles/tokens';
@@ -25,7 +26,7 @@ export function MapScreen(): ReactNode {
   const [initialCamera] = useState(() => store.getState().settings.lastCamera ?? WORLD_CAMERA);
 
   function addPlaceAt(coordinates: Coordinates): void {
-    navigation.navigate('PlaceForm', { draft: coordinates });
+    navigation.navigate('PlaceForm', { draft: createDraft(coordinates) });
   }
 
   return (
