@@ -2,15 +2,17 @@ import {
   createContext,
   useCallback,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isFixStale, type LocationFix } from '../domain/locationFix';
+import type { LocationFix } from '../domain/locationFix';
+import { useIsFixStale } from '../hooks/useIsFixStale';
+import { useOpenLocationSettings } from '../hooks/useOpenLocationSettings';
 import type { LocationFailure } from '../services/LocationService';
-import { useClock } from './ClockContext';
 import { useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -22,7 +24,7 @@ interface LocationState {
   fix: LocationFix | null;
   isStale: boolean;
   status: LocationStatus;
-  /** Reads the position once. On failure it shows a toast and resolves to null. */
+  /** Concurrent calls share one reading. On failure it shows a toast and resolves to null. */
   requestFix: () => Promise<LocationFix | null>;
 }
 
@@ -32,32 +34,55 @@ export function LocationProvider({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const { location } = useServices();
   const { showToast } = useToast();
-  const { now } = useClock();
+  const openSettings = useOpenLocationSettings();
   const [fix, setFix] = useState<LocationFix | null>(null);
   const [status, setStatus] = useState<LocationStatus>('idle');
+  const isStale = useIsFixStale(fix);
+  const pendingRequest = useRef<Promise<LocationFix | null> | null>(null);
 
-  const requestFix = useCallback(async () => {
-    setStatus('locating');
-    const result = await location.requestFix();
-    setStatus(result.outcome);
+  const handleFailure = useCallback(
+    (failure: LocationFailure) => {
+      const message = t(`location.failures.${failure}`);
 
-    if (result.outcome === 'located') {
+      if (failure === 'timeout' || failure === 'unavailable') {
+        showToast({ message });
+
+        return;
+      }
+
+      // The user has turned location off, so an earlier fix is discarded too.
+      setFix(null);
+      showToast({
+        message,
+        action: { label: t('location.openSettings'), onPress: () => openSettings(failure) },
+      });
+    },
+    [openSettings, showToast, t],
+  );
+
+  const requestFix = useCallback(() => {
+    async function readFix(): Promise<LocationFix | null> {
+      setStatus('locating');
+      const result = await location.requestFix();
+      pendingRequest.current = null;
+      setStatus(result.outcome);
+
+      if (result.outcome !== 'located') {
+        handleFailure(result.outcome);
+
+        return null;
+      }
+
       setFix(result.fix);
 
       return result.fix;
     }
 
-    const failure = result.outcome;
-    const action =
-      failure === 'denied' || failure === 'servicesOff'
-        ? { label: t('location.openSettings'), onPress: () => void location.openSettings(failure) }
-        : undefined;
-    showToast({ message: t(`location.failures.${failure}`), action });
+    pendingRequest.current ??= readFix();
 
-    return null;
-  }, [location, showToast, t]);
+    return pendingRequest.current;
+  }, [location, handleFailure]);
 
-  const isStale = fix !== null && isFixStale(fix, now.getTime());
   const state = useMemo(
     () => ({ fix, isStale, status, requestFix }),
     [fix, isStale, status, requestFix],

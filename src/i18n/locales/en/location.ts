@@ -5,6 +5,7 @@ export const location = {
   miles: '{{value, number}} mi',
   refresh: 'refresh location',
   openSettings: 'Settings',
+  openSettingsFailed: 'Open your phone’s settings and allow location for Verdue',
   failures: {
     denied: 'Location off — enable in settings',
     servicesOff: 'Location services are off on this phone',
