@@ -5,6 +5,11 @@ const APOSTROPHES = /[‘’ʻʼ`´′]/g;
 const OPTIONAL_MARKS =
   /[\u0300-\u036f]|[\u064b-\u065f]|[\u05b0-\u05bd]|[\u05c1-\u05c2]|[\ufe00-\ufe0f]/g;
 
+// Chinese, Japanese and Korean words are often too short to hold a trigram. Set apart by spaces,
+// each character is a word to pg_trgm, which pads it into trigrams.
+const SYLLABIC_CHARACTERS = /[\p{Script=Han}\p{Script=Hangul}]/gu;
+const TRIGRAM = new RegExp(`[\\p{L}\\p{N}]{3}| ${SYLLABIC_CHARACTERS.source}`, 'u');
+
 /** Letters that Unicode normalization does not decompose. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -33,7 +38,13 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(/\P{ASCII}/gu, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .normalize('NFC');
+    .normalize('NFC')
+    .replace(SYLLABIC_CHARACTERS, ' $& ');
 
   return collapseWhitespace(foldedText);
+}
+
+/** Tells whether the trigram index can narrow a search for this text. */
+export function hasTrigram(foldedText: string): boolean {
+  return TRIGRAM.test(foldedText);
 }

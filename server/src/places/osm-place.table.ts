@@ -15,8 +15,13 @@ export const osmPlaceTable = pgTable(
     hours: json().$type<OpeningHours>(),
   },
   (table) => [
+    // A custom migration adds INCLUDE (provider_id, search_name, categories), which Drizzle lacks.
     index('osm_place_location_index').using('gist', table.location),
-    index('osm_place_search_name_index').using('gin', table.searchName.op('gin_trgm_ops')),
+    index('osm_place_search_name_index').using(
+      'gin',
+      table.searchName.op('gin_trgm_ops'),
+      table.categories,
+    ),
   ],
 );
 

@@ -1,28 +1,34 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { and, arrayContains, like, type SQL, sql } from 'drizzle-orm';
 
 import { getSqlState } from '../database/database-errors.js';
 import { ApiException } from '../http/api-exception.js';
-import { foldText } from './fold-text.js';
-import { type Coordinates, getBoxCenter, getBoxRadiusM } from './geometry.js';
-import { osmPlaceTable } from './osm-place.table.js';
-import { PlacesDatabase } from './places-database.js';
+import { foldText, hasTrigram } from './fold-text.js';
+import { getBoxRadiusM } from './geometry.js';
+import { PlaceSearchRepository, type SearchFilter } from './place-search.repository.js';
 import { MAX_RESULT_COUNT, type SearchQuery, type SearchResult } from './places.schemas.js';
-import { getDistanceM, isInBox, isInCircle } from './spatial-sql.js';
 
-const INITIAL_RADIUS_M = 1_000;
-const RADIUS_GROWTH_FACTOR = 4;
+const INITIAL_RADIUS_M = 4_000;
+const MIN_GROWTH_FACTOR = 1.5;
+const MAX_GROWTH_FACTOR = 4;
+
+/** A name counts as rare when a circle at least this large holds fewer than this many matches. */
+const RARE_NAME_RADIUS_M = 64_000;
+const RARE_NAME_MATCH_COUNT = 3;
+
 const QUERY_CANCELED_SQL_STATE = '57014';
-
-const { providerId, name, searchName, categories, location, address, hours } = osmPlaceTable;
 
 @Injectable()
 export class PlaceSearchService {
-  constructor(private readonly places: PlacesDatabase) {}
+  constructor(private readonly repository: PlaceSearchRepository) {}
 
-  async searchPlaces(query: SearchQuery): Promise<SearchResult[]> {
+  async searchPlaces({ q: searchText = '', category, bbox }: SearchQuery): Promise<SearchResult[]> {
+    const foldedText = foldText(searchText);
+    if (!foldedText && !category) {
+      return [];
+    }
+
     try {
-      return await this.searchOutward(query);
+      return await this.searchOutward({ foldedText, category, bbox });
     } catch (error) {
       if (getSqlState(error) !== QUERY_CANCELED_SQL_STATE) {
         throw error;
@@ -36,47 +42,41 @@ export class PlaceSearchService {
     }
   }
 
-  /** A full page inside a circle is the final answer, because every other match is farther away. */
-  private async searchOutward({ q = '', category, bbox }: SearchQuery): Promise<SearchResult[]> {
-    const foldedText = foldText(q);
-    if (!foldedText && !category) {
-      return [];
-    }
+  private async searchOutward(filter: SearchFilter): Promise<SearchResult[]> {
+    // A larger circle would cost nearly as much as the whole box.
+    const maxRadiusM = getBoxRadiusM(filter.bbox) / 2;
+    let radiusM = INITIAL_RADIUS_M;
+    let canUseNameIndex = hasTrigram(filter.foldedText);
 
-    const center = getBoxCenter(bbox);
-    const isMatch = and(
-      isInBox(location, bbox),
-      foldedText ? like(searchName, `%${escapeLikePattern(foldedText)}%`) : undefined,
-      category && arrayContains(categories, [category]),
-    );
+    while (radiusM < maxRadiusM) {
+      const nearbyMatches = await this.repository.findByLocationIndex(filter, radiusM);
 
-    const maxRadiusM = getBoxRadiusM(bbox) / 2;
-    for (let radiusM = INITIAL_RADIUS_M; radiusM < maxRadiusM; radiusM *= RADIUS_GROWTH_FACTOR) {
-      const results = await this.findNearest(
-        center,
-        and(isMatch, isInCircle(location, center, radiusM)),
-      );
-      if (results.length === MAX_RESULT_COUNT) {
-        return results;
+      // A full page inside a circle is final, because every other match is farther away.
+      if (nearbyMatches.length === MAX_RESULT_COUNT) {
+        return nearbyMatches;
       }
+
+      const isRareName =
+        radiusM >= RARE_NAME_RADIUS_M && nearbyMatches.length < RARE_NAME_MATCH_COUNT;
+      if (isRareName && canUseNameIndex) {
+        const matches = await this.repository.findByNameIndex(filter);
+        if (matches) {
+          return matches;
+        }
+
+        canUseNameIndex = false;
+      }
+
+      radiusM *= getRadiusGrowthFactor(nearbyMatches.length);
     }
 
-    return this.findNearest(center, isMatch);
-  }
-
-  private findNearest(center: Coordinates, condition?: SQL): Promise<SearchResult[]> {
-    const lat = sql<number>`${location}[1]`;
-    const lng = sql<number>`${location}[0]`;
-
-    return this.places.database
-      .select({ providerId, name, lat, lng, address, hours })
-      .from(osmPlaceTable)
-      .where(condition)
-      .orderBy(getDistanceM(location, center), providerId)
-      .limit(MAX_RESULT_COUNT);
+    return this.repository.findByLocationIndex(filter);
   }
 }
 
-function escapeLikePattern(text: string): string {
-  return text.replace(/[\\%_]/g, '\\$&');
+/** Aims at a page and a half in the next circle, assuming that matches grow with the area. */
+function getRadiusGrowthFactor(matchCount: number): number {
+  const factor = Math.sqrt((1.5 * MAX_RESULT_COUNT) / matchCount);
+
+  return Math.min(Math.max(factor, MIN_GROWTH_FACTOR), MAX_GROWTH_FACTOR);
 }

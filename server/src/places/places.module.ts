@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { PlaceSearchRepository } from './place-search.repository.js';
 import { PlaceSearchService } from './place-search.service.js';
 import { PlacesDatabase } from './places-database.js';
 import { PlacesController } from './places.controller.js';
@@ -7,6 +8,6 @@ import { ReverseLookupService } from './reverse-lookup.service.js';
 
 @Module({
   controllers: [PlacesController],
-  providers: [PlacesDatabase, PlaceSearchService, ReverseLookupService],
+  providers: [PlacesDatabase, PlaceSearchRepository, PlaceSearchService, ReverseLookupService],
 })
 export class PlacesModule {}

@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import {
   type BoundingBox,
@@ -19,7 +19,10 @@ export function isInBox(location: SQLWrapper, box: BoundingBox): SQL {
 }
 
 /** Haversine distance. The `<->` operator measures degrees, which misorders away from the equator. */
-export function getDistanceM(location: SQLWrapper, { lat, lng }: Coordinates): SQL<number> {
+export function getDistanceM(
+  location: SQLWrapper,
+  { lat, lng }: Record<keyof Coordinates, number | Placeholder>,
+): SQL<number> {
   return sql`${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(
     sind((${location}[1] - ${lat}) / 2) ^ 2 +
     cosd(${location}[1]) * cosd(${lat}) * sind((${location}[0] - ${lng}) / 2) ^ 2

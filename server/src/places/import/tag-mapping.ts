@@ -7,6 +7,8 @@ import { parseOpeningHours } from './opening-hours.js';
 import type { OsmFeature, OsmTags } from './osm-feature.js';
 
 const MAX_ADDRESS_LENGTH = 200;
+// The location index stores this text, and needs several entries to fit in an 8 kB page.
+const MAX_SEARCH_NAME_LENGTH = 500;
 const SEARCHABLE_NAME_KEYS = ['name', 'name:en', 'int_name', 'alt_name'];
 
 export function isPlaceOrAddress(tags: OsmTags): boolean {
@@ -43,8 +45,9 @@ function isPlace(tags: OsmTags): boolean {
 function buildSearchName(tags: OsmTags): string {
   const names = SEARCHABLE_NAME_KEYS.flatMap((key) => tags[key] ?? []).map(foldText);
   const namesWithoutApostrophes = names.map((name) => name.replaceAll("'", ''));
+  const searchName = [...new Set([...names, ...namesWithoutApostrophes])].join('\n');
 
-  return [...new Set([...names, ...namesWithoutApostrophes])].join('\n');
+  return truncateText(searchName, MAX_SEARCH_NAME_LENGTH);
 }
 
 function formatAddress(tags: OsmTags): string | null {
