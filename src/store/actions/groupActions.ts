@@ -1,3 +1,4 @@
+import { listMoveTargets } from '../../domain/groupRules';
 import { groupInputSchema, type GroupInput } from '../../domain/inputs';
 import { editPlace } from '../../domain/placeEdits';
 import type { PlaceEntry } from '../../domain/placeEntry';
@@ -7,7 +8,7 @@ import type { AppStore } from '../appState';
 import { putRecords } from '../putRecords';
 import { selectVisibleGroups } from '../selectors';
 import { ActionError } from './ActionError';
-import { requireOwnedGroup, requireWritableGroup } from './guards';
+import { getViewer, requireOwnedGroup, requireWritableGroup } from './guards';
 
 export function addGroup(store: AppStore, input: GroupInput): Group {
   const group = createGroup(store.createId(), groupInputSchema.parse(input), store.getNow());
@@ -49,9 +50,10 @@ function moveEntries(store: AppStore, groupId: string, targetGroupId: string | n
 /** Moves the group's places to `targetGroupId`, which may be null only for an empty group. */
 export function deleteGroup(store: AppStore, groupId: string, targetGroupId: string | null): void {
   const group = requireOwnedGroup(store, groupId);
+  const groups = selectVisibleGroups(store.getState());
 
-  if (selectVisibleGroups(store.getState()).every(({ id }) => id === groupId)) {
-    throw new ActionError('lastGroup', `Group ${groupId} is the only group`);
+  if (listMoveTargets(getViewer(store), groups, groupId).length === 0) {
+    throw new ActionError('lastGroup', `Group ${groupId} is the only writable group`);
   }
 
   const now = store.getNow();

@@ -1,1 +1,62 @@
-export const groups = {} as const;
+export const groups = {
+  title: 'Groups',
+  newGroup: 'New group',
+  interval_one: 'Every day',
+  interval_other: 'Every {{count}} days',
+  noPlaces: 'No places yet. Pick this group when you add one.',
+  explanation: 'Each group has its own rhythm: coffee every week, date night every month.',
+  counts: {
+    neverVisited: '{{count, number}} never visited',
+    due: '{{count, number}} due',
+    notYet: '{{count, number}} not yet',
+  },
+  form: {
+    editTitle: 'Edit group',
+    subtitle: 'Its places turn from red to green over the target interval.',
+    name: 'Group name',
+    namePlaceholder: 'Lunch, Coffee, Date night…',
+    interval: 'Target interval in days',
+    presetsLabel: 'Common intervals',
+    presets: { 7: '1 week', 14: '2 weeks', 30: '1 month', 90: '3 months', 365: '1 year' },
+    color: 'Color tag',
+    create: 'Create group',
+    sharing: 'Sharing',
+    saveAndShare: 'Save and share',
+  },
+  colors: {
+    blue: 'Blue',
+    sky: 'Sky blue',
+    indigo: 'Indigo',
+    purple: 'Purple',
+    pink: 'Pink',
+    plum: 'Plum',
+    brown: 'Brown',
+    slate: 'Slate grey',
+  },
+  ownerOnly: {
+    title: 'Only the owner can edit this group',
+    message:
+      '{{ownerCode}} sets its name, interval and color. You can add places and record visits.',
+  },
+  removed: {
+    title: 'This group is gone',
+    message: 'It was deleted on another phone, or is no longer shared with you.',
+  },
+  deletion: {
+    button: 'Delete group',
+    title: 'Delete “{{name}}”?',
+    emptyMessage: 'It has no places, so none are lost.',
+    moveMessage_one: 'Choose a group for its place. Its visits are kept.',
+    moveMessage_other: 'Choose a group for its {{count, number}} places. Their visits are kept.',
+    targetLabel: 'Move places to',
+    moveAndDelete: 'Move and delete',
+    sharedTitle: 'Its members lose this group too',
+    sharedMessage: 'Each keeps a private copy of the places they added or visited.',
+    sharedTargetTitle: '“{{name}}” is shared',
+    sharedTargetMessage: 'Its members will see the places you move, with their notes and visits.',
+    lastGroupTitle: 'Keep at least one group',
+    lastGroupMessage:
+      'Every place needs a group, and this is the only one you can add to. Create another group first, or rename this one.',
+    done: '“{{name}}” deleted',
+  },
+} as const;
