@@ -10,6 +10,7 @@ import { ListsScreen } from '../screens/lists/ListsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { fonts } from '../styles/tokens';
+import { getMapTabOptions } from './mapRoutes';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 54;
@@ -55,7 +56,7 @@ export function TabNavigator(): ReactNode {
         ),
       })}
     >
-      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Map" component={MapScreen} options={getMapTabOptions} />
       <Tab.Screen name="Lists" component={ListsScreen} />
       <Tab.Screen
         name="Settings"

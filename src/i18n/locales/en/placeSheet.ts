@@ -1,1 +1,20 @@
-export const placeSheet = {} as const;
+export const placeSheet = {
+  onList_zero: 'On your list since today',
+  onList_one: 'On your list for 1 day',
+  onList_other: 'On your list for {{count, number}} days',
+  target_one: 'Target: every day',
+  target_other: 'Target: every {{count}} days',
+  sinceVisit: 'since your visit on {{date}}',
+  sinceSharedVisit: 'since the last visit on {{date}}',
+  stats: { target: 'Target', visits: 'Visits', usualGap: 'Usual gap' },
+  directions: 'Directions',
+  history: 'History',
+  edit: 'Edit',
+  deletePlace: 'Delete place',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage_zero: 'It will be removed from your map and lists.',
+  deleteMessage_one: 'Its visit will be deleted too.',
+  deleteMessage_other: 'Its {{count, number}} visits will be deleted too.',
+  deleteSharedMessage: 'It will be deleted for everyone in {{group}}, with all its visits.',
+  deleted: 'Place deleted',
+} as const;

@@ -1,0 +1,102 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { LapsedPlanBanner } from '../../../components/LapsedPlanBanner';
+import { PlaceRow } from '../../../components/PlaceRow';
+import type { PlaceStatus } from '../../../domain/placeStatus';
+import { groupByDueState } from '../../../domain/ranking';
+import { spacing } from '../../../styles/tokens';
+import { useAnimatedVisit } from '../useAnimatedVisit';
+import { buildListItems, type ListItem, type SectionModes } from './listItems';
+import { NothingDueCard } from './NothingDueCard';
+import { SectionHeader, ShowMoreRow } from './SectionControls';
+import { StaleFixNotice } from './StaleFixNotice';
+import { TopPickCard } from './TopPickCard';
+import { useTopPick } from './useTopPick';
+
+const ALL_EXPANDED: SectionModes = {
+  neverVisited: 'expanded',
+  due: 'expanded',
+  notYet: 'expanded',
+};
+
+interface RankedSectionsProps {
+  statuses: PlaceStatus[];
+  /** Search results are plain rows, with no top pick and none hidden. */
+  isSearching: boolean;
+}
+
+export function RankedSections({ statuses, isSearching }: RankedSectionsProps): ReactNode {
+  const [modes, setModes] = useState(isSearching ? ALL_EXPANDED : {});
+  const { listRef, recordVisit } = useAnimatedVisit<ListItem>();
+  const topPick = useTopPick(isSearching ? [] : statuses);
+  const pickedStatus = topPick?.status;
+
+  const items = useMemo(
+    () =>
+      buildListItems(groupByDueState(statuses.filter((status) => status !== pickedStatus)), modes),
+    [statuses, pickedStatus, modes],
+  );
+
+  function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+    switch (item.type) {
+      case 'header':
+        return (
+          <SectionHeader
+            dueState={item.dueState}
+            placeCount={item.placeCount}
+            isExpanded={item.isExpanded}
+            onPress={() =>
+              setModes({ ...modes, [item.dueState]: item.isExpanded ? 'collapsed' : undefined })
+            }
+          />
+        );
+      case 'showMore':
+        return (
+          <ShowMoreRow
+            hiddenCount={item.hiddenCount}
+            onPress={() => setModes({ ...modes, [item.dueState]: 'expanded' })}
+          />
+        );
+      case 'place':
+        return (
+          <PlaceRow
+            status={item.status}
+            emphasis="dueReason"
+            isFirst={item.isFirst}
+            isLast={item.isLast}
+            onVisitPress={recordVisit}
+          />
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      // Otherwise the list would scroll along with a visited row to its new position.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <LapsedPlanBanner />
+          {topPick && <TopPickCard topPick={topPick} onVisitPress={recordVisit} />}
+          {!topPick && !isSearching && <NothingDueCard statuses={statuses} />}
+          <StaleFixNotice />
+        </View>
+      }
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { gap: spacing.sm },
+});
