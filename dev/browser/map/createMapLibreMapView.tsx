@@ -1,5 +1,59 @@
-import type { MapView } from '../../../src/services/MapView';
+import 'maplibre-gl/dist/maplibre-gl.css';
 
-export function createMapLibreMapView(_options: { hasTiles: boolean }): MapView {
-  return () => null;
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../src/components/Text';
+import { useTheme } from '../../../src/contexts/ThemeContext';
+import { usePinCollections } from '../../../src/hooks/usePinCollections';
+import { buildGridStyle } from '../../../src/map/gridStyle';
+import type { MapView, MapViewProps } from '../../../src/services/MapView';
+import { spacing } from '../../../src/styles/tokens';
+import { buildCityStyle } from './cityStyle';
+import { buildPreviewStyle } from './previewStyle';
+import { usePreviewMap } from './usePreviewMap';
+
+/** Returns the browser's stand-in for Mapbox. Without tiles it shows the fallback grid. */
+export function createMapLibreMapView({ hasTiles }: { hasTiles: boolean }): MapView {
+  const buildBaseStyle = hasTiles ? buildCityStyle : buildGridStyle;
+
+  return function MapLibreMapView(props: MapViewProps): ReactNode {
+    const theme = useTheme();
+    const containerRef = useRef<HTMLDivElement>(null);
+    const map = usePreviewMap(containerRef, props);
+    const { placeCollection, overlayCollection } = usePinCollections(props);
+    const onUnavailable = useEffectEvent(props.onUnavailable);
+
+    // MapLibre compares the styles, and applies only the difference.
+    useEffect(() => {
+      map?.setStyle(
+        buildPreviewStyle(buildBaseStyle(theme), theme, { placeCollection, overlayCollection }),
+      );
+    }, [map, theme, placeCollection, overlayCollection]);
+
+    useEffect(() => {
+      if (!hasTiles) {
+        onUnavailable();
+      }
+    }, []);
+
+    return (
+      <View style={StyleSheet.absoluteFill}>
+        <div ref={containerRef} style={{ flex: 1 }} />
+        {hasTiles && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            style={[styles.attribution, { bottom: props.bottomInset + spacing.xs }]}
+          >
+            © OpenStreetMap contributors
+          </Text>
+        )}
+      </View>
+    );
+  };
 }
+
+const styles = StyleSheet.create({
+  attribution: { position: 'absolute', left: spacing.lg, fontSize: 10, pointerEvents: 'none' },
+});
