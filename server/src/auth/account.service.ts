@@ -2,6 +2,8 @@ import { Inject, Injectable, Logger } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 
 import { type Database, InjectDatabase } from '../database/database.js';
+import { deleteUserRecords } from '../sync/delete-user-records.js';
+import { runWriteTransaction } from '../sync/write-transaction.js';
 import type { Session, SignInRequest } from './auth.schemas.js';
 import {
   IDENTITY_PROVIDERS,
@@ -37,9 +39,11 @@ export class AccountService {
   }
 
   async deleteAccount(user: SessionUser): Promise<void> {
-    const [deletedUser] = await this.database.transaction((transaction) =>
-      transaction.delete(userTable).where(eq(userTable.id, user.id)).returning(),
-    );
+    const [deletedUser] = await runWriteTransaction(this.database, async (transaction) => {
+      await deleteUserRecords(transaction, user);
+
+      return transaction.delete(userTable).where(eq(userTable.id, user.id)).returning();
+    });
 
     if (deletedUser?.providerRefreshToken) {
       await this.revokeToken(deletedUser.provider, deletedUser.providerRefreshToken);

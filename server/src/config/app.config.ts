@@ -4,8 +4,6 @@ import { authConfigSchema } from '../auth/auth.config.js';
 import { databaseConfigSchema } from '../database/database.config.js';
 import { httpConfigSchema } from '../http/http.config.js';
 import { placesConfigSchema } from '../places/places.config.js';
-import { sharingConfigSchema } from '../sharing/sharing.config.js';
-import { syncConfigSchema } from '../sync/sync.config.js';
 
 /** The settings that every entry point needs. Each feature declares its own. */
 export const appConfigSchema = z.object({
@@ -13,8 +11,6 @@ export const appConfigSchema = z.object({
   ...databaseConfigSchema.shape,
   ...placesConfigSchema.shape,
   ...authConfigSchema.shape,
-  ...syncConfigSchema.shape,
-  ...sharingConfigSchema.shape,
 });
 
 export type AppConfig = z.infer<typeof appConfigSchema>;

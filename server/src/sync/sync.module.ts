@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { PullService } from './pull.service.js';
+import { PushService } from './push.service.js';
+import { SyncController } from './sync.controller.js';
+
+@Module({
+  controllers: [SyncController],
+  providers: [PullService, PushService],
+})
 export class SyncModule {}

@@ -1,0 +1,30 @@
+import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+import { userTable } from '../auth/user.table.js';
+import { groupTable } from '../sync/records.table.js';
+
+/** The inviter is always the group's owner. */
+export const invitationTable = pgTable(
+  'invitation',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groupTable.id, { onDelete: 'cascade' }),
+    toCode: text()
+      .notNull()
+      .references(() => userTable.userCode, { onDelete: 'cascade' }),
+    /** `expired` is not stored: it follows from `expiresAt`. */
+    status: text({ enum: ['pending', 'accepted', 'declined', 'revoked'] })
+      .notNull()
+      .default('pending'),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    index('invitation_group_id_index').on(table.groupId),
+    index('invitation_to_code_index').on(table.toCode),
+  ],
+);
+
+export type InvitationRow = typeof invitationTable.$inferSelect;

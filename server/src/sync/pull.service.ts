@@ -1,0 +1,48 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt } from 'drizzle-orm';
+
+import { type Database, InjectDatabase, type Transaction } from '../database/database.js';
+import { syncEntryTable } from './feed.table.js';
+import { loadSnapshot } from './load-snapshot.js';
+import { serializeReadableRecords } from './serialize-records.js';
+import { canRead } from './snapshot.js';
+import { PULL_PAGE_SIZE, type PullResponse } from './sync.schemas.js';
+
+@Injectable()
+export class PullService {
+  constructor(@InjectDatabase() private readonly database: Database) {}
+
+  pullChanges(userId: string, since: Date | undefined): Promise<PullResponse> {
+    return this.database.transaction((transaction) => this.readPage(transaction, userId, since), {
+      isolationLevel: 'repeatable read',
+      accessMode: 'read only',
+    });
+  }
+
+  private async readPage(
+    transaction: Transaction,
+    userId: string,
+    since: Date | undefined,
+  ): Promise<PullResponse> {
+    const entries = await transaction
+      .select()
+      .from(syncEntryTable)
+      .where(
+        and(eq(syncEntryTable.userId, userId), since && gt(syncEntryTable.serverChangedAt, since)),
+      )
+      .orderBy(syncEntryTable.serverChangedAt)
+      .limit(PULL_PAGE_SIZE + 1);
+
+    const page = entries.slice(0, PULL_PAGE_SIZE);
+    const records = page.map((entry) => ({ type: entry.recordType, id: entry.recordId }));
+    const snapshot = await loadSnapshot(transaction, records);
+    const cursor = page.at(-1)?.serverChangedAt ?? since;
+
+    return {
+      ...serializeReadableRecords(snapshot, userId, records),
+      revokedRecords: records.filter((record) => !canRead(snapshot, userId, record)),
+      cursor: cursor?.toISOString() ?? null,
+      hasMore: entries.length > PULL_PAGE_SIZE,
+    };
+  }
+}
