@@ -26,7 +26,7 @@ export function FactLine({ children, ...textProps }: TextProps): ReactNode {
 }
 
 export function HoursFact({ hoursJson }: { hoursJson: string | null }): ReactNode {
-  const { state, label } = useOpenStatus(hoursJson);
+  const { state, shortLabel: label } = useOpenStatus(hoursJson);
 
   return state === 'open' ? (
     <Text variant="secondaryStrong" color="primary">
@@ -38,11 +38,16 @@ export function HoursFact({ hoursJson }: { hoursJson: string | null }): ReactNod
 }
 
 /** Grey once the fix has expired. */
-export function DistanceFact({ distance }: { distance: Distance }): ReactNode {
+export function DistanceFact({
+  distance,
+  color,
+}: { distance: Distance } & Pick<TextProps, 'color'>): ReactNode {
   return distance.isStale ? (
     distance.label
   ) : (
-    <Text variant="secondaryStrong">{distance.label}</Text>
+    <Text variant="secondaryStrong" color={color}>
+      {distance.label}
+    </Text>
   );
 }
 

@@ -2,17 +2,24 @@ import { useMemo } from 'react';
 
 import { useClock } from '../contexts/ClockContext';
 import { getOpenStatus, type OpenStatus } from '../domain/openingHours';
-import { formatOpenStatus } from '../i18n/formatHours';
+import { formatOpenStatus, formatShortOpenStatus } from '../i18n/formatHours';
 
-export function useOpenStatus(hoursJson: string | null): {
+interface OpenStatusText {
   state: OpenStatus['state'];
   label: string;
-} {
+  shortLabel: string;
+}
+
+export function useOpenStatus(hoursJson: string | null): OpenStatusText {
   const clock = useClock();
 
   return useMemo(() => {
     const status = getOpenStatus(hoursJson, clock.now);
 
-    return { state: status.state, label: formatOpenStatus(status, clock) };
+    return {
+      state: status.state,
+      label: formatOpenStatus(status, clock),
+      shortLabel: formatShortOpenStatus(status, clock),
+    };
   }, [hoursJson, clock]);
 }

@@ -16,6 +16,10 @@ function formatTime(minuteOfDay: number, { uses24HourClock }: Clock): string {
     .format(uses24HourClock ? 'HH:mm' : 'h:mm A');
 }
 
+function formatWeekday(dayOffset: number, { now }: Clock): string {
+  return moment(now).add(dayOffset, 'days').format('ddd');
+}
+
 function formatOpeningTime({ dayOffset, minuteOfDay }: UpcomingTime, clock: Clock): string {
   const time = formatTime(minuteOfDay, clock);
 
@@ -28,7 +32,7 @@ function formatOpeningTime({ dayOffset, minuteOfDay }: UpcomingTime, clock: Cloc
   }
 
   return i18n.t('hours.weekdayAt', {
-    weekday: moment(clock.now).add(dayOffset, 'days').format('ddd'),
+    weekday: formatWeekday(dayOffset, clock),
     time,
   });
 }
@@ -40,7 +44,7 @@ export function formatOpenStatus(status: OpenStatus, clock: Clock): string {
 
   if (status.state === 'closed') {
     return status.opensAt
-      ? i18n.t('hours.closedUntil', { time: formatOpeningTime(status.opensAt, clock) })
+      ? i18n.t('hours.closedOpensAt', { time: formatOpeningTime(status.opensAt, clock) })
       : i18n.t('hours.closed');
   }
 
@@ -51,6 +55,21 @@ export function formatOpenStatus(status: OpenStatus, clock: Clock): string {
   const time = formatTime(status.closesAt.minuteOfDay, clock);
 
   return i18n.t(status.isClosingSoon ? 'hours.closesSoonAt' : 'hours.openUntil', { time });
+}
+
+/** Like `formatOpenStatus`, but short enough to share a line in a row. */
+export function formatShortOpenStatus(status: OpenStatus, clock: Clock): string {
+  if (status.state !== 'closed' || !status.opensAt) {
+    return formatOpenStatus(status, clock);
+  }
+
+  const { dayOffset, minuteOfDay, minutesFromNow } = status.opensAt;
+  const time =
+    minutesFromNow < MINUTES_PER_DAY
+      ? formatTime(minuteOfDay, clock)
+      : formatWeekday(dayOffset, clock);
+
+  return i18n.t('hours.closedUntil', { time });
 }
 
 export function formatDayHours(ranges: TimeRange[], clock: Clock): string {

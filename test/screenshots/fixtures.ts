@@ -20,8 +20,17 @@ function disableTimeouts(disabledDelays: number[]) {
     disabledDelays.includes(delay) ? 0 : startTimer(handler, delay, ...values);
 }
 
+/** Selects the time zone in which it is lunchtime now, so that the demo places are open. */
+function getLunchtimeZone() {
+  const hoursAfterNoon = new Date().getUTCHours() - 12;
+
+  return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+}
+
 /** Keeps toasts on screen, and fails a test whose page logs a warning or an error. */
 export const test = baseTest.extend({
+  timezoneId: getLunchtimeZone(),
+
   page: async ({ page }, provide) => {
     const messages: string[] = [];
     page.on('pageerror', (error) => messages.push(error.message));

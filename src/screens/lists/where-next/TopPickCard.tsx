@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
 import { HeroCard } from '../../../components/HeroCard';
 import { IconButton } from '../../../components/IconButton';
-import { FactLine } from '../../../components/PlaceFacts';
+import { DistanceFact, FactLine } from '../../../components/PlaceFacts';
 import { isGroupReadOnly } from '../../../domain/permissions';
 import type { Place } from '../../../domain/records';
 import { useDaysSaved } from '../../../hooks/useDaysSaved';
@@ -17,6 +18,8 @@ import { formatDueDate, formatLastVisit } from '../../../i18n/formatDue';
 import { spacing } from '../../../styles/tokens';
 import { HeroSummary } from './HeroSummary';
 import type { TopPick } from './useTopPick';
+
+const MIN_WIDTH_FOR_ICONS = 375;
 
 interface TopPickCardProps {
   topPick: TopPick;
@@ -31,6 +34,7 @@ export function TopPickCard({ topPick, onVisitPress }: TopPickCardProps): ReactN
   const openStatus = useOpenStatus(place.hoursJson);
   const distance = useDistance(place);
   const openDirections = useOpenDirections();
+  const hasRoomForIcons = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICONS;
   const isReadOnly = isGroupReadOnly(useViewer(), group);
 
   const overline =
@@ -48,40 +52,39 @@ export function TopPickCard({ topPick, onVisitPress }: TopPickCardProps): ReactN
         <FactLine color="onHero">{reasons}</FactLine>
         <FactLine color="onHeroMuted">
           {group.shared ? t('common.sharedGroupName', { name: group.name }) : group.name}
-          {openStatus.label}
-          {distance && !distance.isStale && distance.label}
+          {openStatus.shortLabel}
+          {distance && <DistanceFact distance={distance} color="onHero" />}
         </FactLine>
       </HeroSummary>
       <View style={styles.actions}>
         {!isReadOnly && (
           <Button
             label={t('visits.visitedToday')}
-            icon="checkmark-circle"
+            icon={hasRoomForIcons ? 'checkmark-circle' : undefined}
             tone="hero"
             size="compact"
             style={styles.button}
             onPress={() => onVisitPress(place)}
           />
         )}
-        <View style={[styles.secondaryActions, candidateCount > 1 && styles.button]}>
-          {candidateCount > 1 && (
-            <Button
-              label={t('lists.topPick.another')}
-              icon="shuffle"
-              tone="heroTonal"
-              size="compact"
-              style={styles.button}
-              onPress={pickNext}
-            />
-          )}
-          <IconButton
-            icon="navigate-outline"
-            label={t('lists.topPick.directions', { name: place.name })}
+
+        {candidateCount > 1 && (
+          <Button
+            label={t('lists.topPick.another')}
+            icon={hasRoomForIcons ? 'shuffle' : undefined}
             tone="heroTonal"
-            iconSize={20}
-            onPress={() => openDirections(place)}
+            size="compact"
+            style={styles.button}
+            onPress={pickNext}
           />
-        </View>
+        )}
+        <IconButton
+          icon="navigate-outline"
+          label={t('lists.topPick.directions', { name: place.name })}
+          tone="heroTonal"
+          iconSize={20}
+          onPress={() => openDirections(place)}
+        />
       </View>
     </HeroCard>
   );
@@ -90,6 +93,6 @@ export function TopPickCard({ topPick, onVisitPress }: TopPickCardProps): ReactN
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  secondaryActions: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1 },
+
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
