@@ -1,0 +1,87 @@
+import Papa from 'papaparse';
+
+import { ImportError } from '../ImportError';
+import { findColumns, type Columns } from './fieldLabels';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_LENGTH = 20_000;
+
+interface Header {
+  delimiter: string;
+  rowIndex: number;
+  labels: string[];
+  columns: Columns;
+}
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  cells: string[];
+}
+
+export interface CsvTable {
+  columns: Columns;
+  columnCount: number;
+  rows: CsvRow[];
+}
+
+function canIdentifyPlace({ columns }: Header): boolean {
+  return columns.has('name') || (columns.has('latitude') && columns.has('longitude'));
+}
+
+/**
+ * Returns the row and delimiter that give the most known labels. Papa Parse's own detection counts
+ * cells, which a title row or decimal commas mislead.
+ */
+function findHeader(text: string): Header {
+  const sample = text.slice(0, HEADER_SEARCH_LENGTH);
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(sample, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(
+      (labels, rowIndex) => ({ delimiter, rowIndex, labels, columns: findColumns(labels) }),
+    ),
+  );
+  const [header] = candidates
+    .filter(canIdentifyPlace)
+    .sort((first, second) => second.columns.size - first.columns.size);
+
+  if (!header) {
+    throw new ImportError(
+      { code: 'missingColumns' },
+      `No header with a name column is in the first ${HEADER_SEARCH_ROW_COUNT} rows`,
+    );
+  }
+
+  return header;
+}
+
+function isDataRow({ rowNumber, cells }: CsvRow, { rowIndex, labels }: Header): boolean {
+  const isBelowHeader = rowNumber > rowIndex + 1;
+  const isEmpty = cells.every((cell) => cell.trim() === '');
+  const isRepeatedHeader = labels.every((label, index) => label === cells[index]);
+
+  return isBelowHeader && !isEmpty && !isRepeatedHeader;
+}
+
+export function parseCsvTable(fileText: string): CsvTable {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const header = findHeader(text);
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
+  const quoteError = errors.find(({ type }) => type === 'Quotes');
+
+  // The rows after an unbalanced quote would become the text of one cell.
+  if (quoteError) {
+    const rowNumber = (quoteError.row ?? 0) + 1;
+
+    throw new ImportError(
+      { code: 'unbalancedQuote', rowNumber },
+      `${quoteError.message} in row ${rowNumber}`,
+    );
+  }
+
+  const rows = data
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .filter((row) => isDataRow(row, header));
+
+  return { columns: header.columns, columnCount: header.labels.length, rows };
+}
