@@ -1,5 +1,7 @@
 import type { Services } from '../../src/services/Services';
 import { updateSettings } from '../../src/store/actions/settingsActions';
+import { createDevBilling } from '../account/createDevBilling';
+import { testLoginAuth } from '../account/testLoginAuth';
 import { DEMO_CAMERA } from '../demo/demoData';
 import { loadStandaloneStore } from '../loadStandaloneStore';
 import { createPlainTokenStorage } from '../plainTokenStorage';
@@ -28,6 +30,8 @@ export async function createBrowserServices(scenario: Scenario): Promise<Service
     storage,
     tokenStorage: createPlainTokenStorage(storage),
     api: { baseUrl: API_URL },
+    auth: testLoginAuth,
+    billing: createDevBilling(),
     network: browserNetwork,
     location: browserLocation,
     files: browserFiles,

@@ -17,9 +17,12 @@ export const sessionSchema = z.object({
   /** The account that signed in last. It and its subscription outlive a sign-out. */
   account: accountSchema.nullable(),
   subscription: subscriptionSchema,
+  /** The `currentPeriodEnd` for which the user closed the lapsed-plan banner. */
+  dismissedPeriodEnd: z.number().nullish(),
 });
 
 export type Account = z.infer<typeof accountSchema>;
+export type AuthProvider = Account['provider'];
 export type Subscription = z.infer<typeof subscriptionSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -29,6 +32,15 @@ export const INITIAL_SESSION: Session = {
   subscription: { status: 'none', currentPeriodEnd: null },
 };
 
+export function getSignedInAccount({ status, account }: Session): Account | null {
+  return status === 'signedIn' ? account : null;
+}
+
 export function hasPlanAccess({ status, currentPeriodEnd }: Subscription, now: number): boolean {
   return status !== 'none' && currentPeriodEnd !== null && currentPeriodEnd > now;
+}
+
+/** True while the store will try to charge again. */
+export function isRenewing({ status }: Subscription): boolean {
+  return status === 'active' || status === 'past_due';
 }

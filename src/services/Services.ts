@@ -1,5 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { AuthService } from './AuthService';
+import type { Billing } from './Billing';
 import type { DatePicker } from './DatePicker';
 import type { FileService } from './FileService';
 import type { KeyValueStorage } from './KeyValueStorage';
@@ -19,6 +21,8 @@ export interface Services {
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   api: ApiConnection;
+  auth: AuthService;
+  billing: Billing;
   network: NetworkMonitor;
   location: LocationService;
   files: FileService;

@@ -3,6 +3,8 @@ import { MemoryStorage } from '../../dev/memoryStorage';
 import { createPlainTokenStorage } from '../../dev/plainTokenStorage';
 import { NativeDatePicker } from '../../src/platform/NativeDatePicker';
 import type { Services } from '../../src/services/Services';
+import { FakeAuth } from '../fakes/FakeAuth';
+import { FakeBilling } from '../fakes/FakeBilling';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { FakeNetwork } from '../fakes/FakeNetwork';
 
@@ -14,6 +16,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     storage,
     tokenStorage: createPlainTokenStorage(storage),
     api: new FakeApi().createConnection(),
+    auth: new FakeAuth(),
+    billing: new FakeBilling(),
     network: new FakeNetwork(),
     location: { requestFix: jest.fn(async () => ({ outcome: 'denied' })), openSettings: jest.fn() },
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn() },

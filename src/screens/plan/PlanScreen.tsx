@@ -1,5 +1,34 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconNote } from '../../components/IconNote';
+import { Screen } from '../../components/Screen';
+import { spacing } from '../../styles/tokens';
+import { SyncSetupCard } from '../account/SyncSetupCard';
+import { PlanActions } from './PlanActions';
+import { PlanBenefits } from './PlanBenefits';
+import { PlanFooter } from './PlanFooter';
+import { PlanHero } from './PlanHero';
 
 export function PlanScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('plan.title')}>
+      <PlanHero />
+      <SyncSetupCard />
+      <PlanBenefits />
+      <IconNote icon="heart-outline" text={t('plan.freeNote')} />
+
+      <View style={styles.actions}>
+        <PlanActions />
+        <PlanFooter />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm, marginTop: 'auto' },
+});

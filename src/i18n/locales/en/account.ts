@@ -1,1 +1,55 @@
-export const account = {} as const;
+export const account = {
+  title: 'Account',
+  providers: { apple: 'Apple', google: 'Google' },
+  settings: {
+    signedOut: 'Sign in only for the monthly plan',
+    expired: 'Signed out of sync. Sign in again.',
+    setUpSync: 'Set up',
+    sharing: 'Sharing',
+    invitations_one: '{{count, number}} invitation',
+    invitations_other: '{{count, number}} invitations',
+  },
+  signedOut: {
+    title: 'Sign in for backup, sync and sharing',
+    message: 'An account is only for the monthly plan. Everything else works without one.',
+    privacyNote: 'No password. Verdue stores neither your name nor your email address.',
+    lastProvider: 'You last signed in with {{provider}}.',
+  },
+  expired: {
+    title: 'You were signed out of sync',
+    message: 'Your places and changes are safe on this phone. Sign in again to resume syncing.',
+  },
+  signIn: {
+    inProgress: 'Signing in…',
+    failedTitle: 'Sign-in did not work',
+    failedMessage: 'Nothing was changed. Try again in a moment.',
+    offlineMessage: 'Check your connection and try again.',
+  },
+  userCode: {
+    label: 'Your user code',
+    hint: 'Give it to someone so they can invite you.',
+    copy: 'Copy',
+    copied: 'User code copied',
+    copyFailed: 'The code could not be copied',
+    share: 'Share',
+    shareMessage: 'Invite me to a group in Verdue. My user code is {{userCode}}',
+    shareFailed: 'The code could not be shared. Copy it instead.',
+  },
+  signedInWith: 'Signed in with {{provider}}',
+  signOut: {
+    title: 'Sign out',
+    hint: 'Your places stay on this phone',
+    done: 'Signed out. Your places stay on this phone.',
+  },
+  delete: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your backup and user code are deleted for good, and the groups you own end for their members. Your places stay on this phone.',
+    planTitle: 'This does not cancel your plan',
+    planMessage: 'Cancel it in {{store}} so that you are not charged again.',
+    confirm: 'Delete for good',
+    failed: 'The deletion could not be confirmed. Check your connection and try again.',
+    done: 'Account deleted. Your places stay on this phone.',
+  },
+} as const;
