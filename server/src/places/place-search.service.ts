@@ -8,12 +8,15 @@ import { PlaceSearchRepository, type SearchFilter } from './place-search.reposit
 import { MAX_RESULT_COUNT, type SearchQuery, type SearchResult } from './places.schemas.js';
 
 const INITIAL_RADIUS_M = 4_000;
+/** Exceeds a page, so that an estimate that is a little low still fills one. */
+const TARGET_MATCH_COUNT = 1.5 * MAX_RESULT_COUNT;
 const MIN_GROWTH_FACTOR = 1.5;
 const MAX_GROWTH_FACTOR = 4;
 
-/** A name counts as rare when a circle at least this large holds fewer than this many matches. */
-const RARE_NAME_RADIUS_M = 64_000;
-const RARE_NAME_MATCH_COUNT = 3;
+/** A smaller circle holds too few places to tell whether a name is rare. */
+const MIN_SAMPLE_RADIUS_M = 64_000;
+/** Scanning a larger circle costs more than reading every match from the trigram index. */
+const RARE_NAME_RADIUS_M = 450_000;
 
 const QUERY_CANCELED_SQL_STATE = '57014';
 
@@ -56,8 +59,8 @@ export class PlaceSearchService {
         return nearbyMatches;
       }
 
-      const isRareName =
-        radiusM >= RARE_NAME_RADIUS_M && nearbyMatches.length < RARE_NAME_MATCH_COUNT;
+      const estimatedRadiusM = estimateRequiredRadiusM(radiusM, nearbyMatches.length);
+      const isRareName = radiusM >= MIN_SAMPLE_RADIUS_M && estimatedRadiusM > RARE_NAME_RADIUS_M;
       if (isRareName && canUseNameIndex) {
         const matches = await this.repository.findByNameIndex(filter);
         if (matches) {
@@ -67,16 +70,14 @@ export class PlaceSearchService {
         canUseNameIndex = false;
       }
 
-      radiusM *= getRadiusGrowthFactor(nearbyMatches.length);
+      radiusM = Math.min(estimatedRadiusM, radiusM * MAX_GROWTH_FACTOR);
     }
 
     return this.repository.findByLocationIndex(filter);
   }
 }
 
-/** Aims at a page and a half in the next circle, assuming that matches grow with the area. */
-function getRadiusGrowthFactor(matchCount: number): number {
-  const factor = Math.sqrt((1.5 * MAX_RESULT_COUNT) / matchCount);
-
-  return Math.min(Math.max(factor, MIN_GROWTH_FACTOR), MAX_GROWTH_FACTOR);
+/** Assumes that matches grow with the area. Returns Infinity when `matchCount` is 0. */
+function estimateRequiredRadiusM(radiusM: number, matchCount: number): number {
+  return radiusM * Math.max(Math.sqrt(TARGET_MATCH_COUNT / matchCount), MIN_GROWTH_FACTOR);
 }

@@ -15,6 +15,7 @@ export const PLACE_CATEGORIES = [
 export const MAX_NAME_LENGTH = 80;
 export const MAX_RESULT_COUNT = 50;
 
+const categorySchema = z.enum(PLACE_CATEGORIES).meta({ id: 'PlaceCategory' });
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
 
@@ -43,7 +44,7 @@ export const reverseLookupQuerySchema = z.object({
 export const searchQuerySchema = z
   .object({
     q: z.string().trim().max(MAX_NAME_LENGTH).optional().describe('Any part of a name.'),
-    category: z.enum(PLACE_CATEGORIES).meta({ id: 'PlaceCategory' }).optional(),
+    category: z.preprocess((value) => value || undefined, categorySchema.optional()).optional(),
     bbox: boundingBoxSchema,
   })
   .refine((query) => query.q || query.category, {
