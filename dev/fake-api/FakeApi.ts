@@ -6,8 +6,14 @@ import {
 } from 'axios';
 
 import type { ApiConnection } from '../../src/services/Services';
-import type { FakeResponse, FakeRoute } from './fakeRoute';
+import { createAccountRoutes } from './accountRoutes';
+import { FakeDatabase } from './FakeDatabase';
+import { FakeFeeds } from './FakeFeeds';
+import { FakeHttpError, type FakeResponse, type FakeRoute } from './fakeRoute';
+import { createInvitationRoutes } from './invitationRoutes';
+import { createMemberRoutes } from './memberRoutes';
 import { placeRoutes } from './placeRoutes';
+import { createSyncRoutes } from './syncRoutes';
 
 const BASE_URL = 'http://fake-api.invalid';
 
@@ -22,7 +28,34 @@ export class FakeApi {
   /** One `METHOD /path?query` item per request sent. */
   readonly requestLog: string[] = [];
 
-  private readonly routes: FakeRoute[] = [...placeRoutes];
+  readonly database = new FakeDatabase();
+
+  private readonly feeds = new FakeFeeds(this.database);
+  private routes: FakeRoute[] = [
+    ...placeRoutes,
+    ...createAccountRoutes(this.database),
+    ...createSyncRoutes(this.database, this.feeds),
+    ...createInvitationRoutes(this.database),
+    ...createMemberRoutes(this.database),
+  ];
+
+  /** Answers the matching requests with an error, until the returned function is called. */
+  failRoute(method: FakeRoute['method'], path: RegExp, status: number, code: string): () => void {
+    const response = { status, body: { code, message: code } };
+    const failingRoute: FakeRoute = { method, path, handleRequest: () => response };
+    this.routes = [failingRoute, ...this.routes];
+
+    return () => {
+      this.routes = this.routes.filter((route) => route !== failingRoute);
+    };
+  }
+
+  /** Every token issued so far gets a 401. */
+  expireSessions(): void {
+    for (const user of this.database.usersByCode.values()) {
+      user.token = `${user.token}-renewed`;
+    }
+  }
 
   createConnection(): ApiConnection {
     const adapter: AxiosAdapter = (config) => this.sendRequest(config);
@@ -44,6 +77,8 @@ export class FakeApi {
     }
 
     const { status, body } = this.routeRequest(config, url);
+    this.feeds.recordChanges();
+
     const response = { status, statusText: '', headers: {}, config, data: JSON.stringify(body) };
 
     if (!config.validateStatus?.(status)) {
@@ -68,11 +103,19 @@ export class FakeApi {
       return { status: 404, body: { code: 'not_found', message: `No route for ${url.pathname}` } };
     }
 
-    return route.handleRequest({
-      pathParams: route.path.exec(url.pathname)?.groups ?? {},
-      query: url.searchParams,
-      body: typeof config.data === 'string' ? JSON.parse(config.data) : undefined,
-      token: config.headers.Authorization?.toString().replace('Bearer ', ''),
-    });
+    try {
+      return route.handleRequest({
+        pathParams: route.path.exec(url.pathname)?.groups ?? {},
+        query: url.searchParams,
+        body: typeof config.data === 'string' ? JSON.parse(config.data) : undefined,
+        token: config.headers.Authorization?.toString().replace('Bearer ', ''),
+      });
+    } catch (error) {
+      if (!(error instanceof FakeHttpError)) {
+        throw error;
+      }
+
+      return { status: error.status, body: { code: error.code, message: error.message } };
+    }
   }
 }

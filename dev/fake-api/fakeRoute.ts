@@ -16,3 +16,14 @@ export interface FakeRoute {
   path: RegExp;
   handleRequest: (request: FakeRequest) => FakeResponse;
 }
+
+/** A route throws this to answer with the server's error body. */
+export class FakeHttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message = code,
+  ) {
+    super(message);
+  }
+}
