@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { PlaceEntry } from '../domain/placeEntry';
-import type { Group } from '../domain/records';
+import type { Group, Visit } from '../domain/records';
 import type { Session } from '../domain/session';
 import type { Settings } from '../domain/settings';
 import type { SyncState } from '../domain/syncState';
@@ -12,6 +12,8 @@ export interface PersistedState {
   groups: ReadonlyMap<string, Group>;
   /** By place ID, tombstones included. */
   entries: ReadonlyMap<string, PlaceEntry>;
+  /** By place ID: pulled visits whose place has not arrived yet. Only sync reads them. */
+  orphanVisits: ReadonlyMap<string, readonly Visit[]>;
   settings: Settings;
   session: Session;
   sync: SyncState;

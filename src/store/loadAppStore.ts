@@ -25,6 +25,7 @@ export async function loadAppStore(options: AppStoreOptions): Promise<AppStore> 
 
   const store = createStore<AppState>(() => ({
     entries: storedState.entries,
+    orphanVisits: storedState.orphanVisits,
     groups: storedState.groups ?? createInitialGroups(storedState.entries, groupNames, createId),
     settings: storedState.settings ?? createDefaultSettings(regionCode),
     session: storedState.session ?? INITIAL_SESSION,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { placeEntrySchema, type PlaceEntry } from '../../domain/placeEntry';
-import { groupSchema } from '../../domain/records';
+import { groupSchema, visitSchema } from '../../domain/records';
 import { sessionSchema } from '../../domain/session';
 import { settingsSchema } from '../../domain/settings';
 import { syncStateSchema } from '../../domain/syncState';
@@ -11,13 +11,15 @@ import {
   BACKUP_KEY_PREFIX,
   decodeValue,
   encodeValue,
+  ORPHAN_KEY_PREFIX,
   SHARD_KEY_PREFIX,
   STORAGE_KEYS,
   UnsupportedStorageVersionError,
 } from './storageFormat';
 
 /** What storage holds. A part is absent when it was never written or was unreadable. */
-export type StoredState = Partial<PersistedState> & Pick<PersistedState, 'entries'>;
+export type StoredState = Partial<PersistedState> &
+  Pick<PersistedState, 'entries' | 'orphanVisits'>;
 
 interface DecodedStorage {
   storedState: StoredState;
@@ -26,9 +28,14 @@ interface DecodedStorage {
 
 const groupsSchema = z.array(groupSchema);
 const shardSchema = z.compile(z.array(placeEntrySchema));
+const orphanShardSchema = z.array(z.tuple([z.string(), z.array(visitSchema)]));
 
 function isDataKey(key: string): boolean {
-  return key.startsWith(SHARD_KEY_PREFIX) || Object.values<string>(STORAGE_KEYS).includes(key);
+  return (
+    key.startsWith(SHARD_KEY_PREFIX) ||
+    key.startsWith(ORPHAN_KEY_PREFIX) ||
+    Object.values<string>(STORAGE_KEYS).includes(key)
+  );
 }
 
 function decodeStorage(values: ReadonlyMap<string, string | null>): DecodedStorage {
@@ -55,16 +62,22 @@ function decodeStorage(values: ReadonlyMap<string, string | null>): DecodedStora
     }
   }
 
-  const entries = new Map<string, PlaceEntry>();
-  const shardKeys = [...values.keys()].filter((key) => key.startsWith(SHARD_KEY_PREFIX));
+  function decodeShards<Item>(keyPrefix: string, schema: z.ZodType<Item[]>): Item[] {
+    return [...values.keys()]
+      .filter((key) => key.startsWith(keyPrefix))
+      .flatMap((key) => decodeKey(key, schema) ?? []);
+  }
 
-  for (const entry of shardKeys.flatMap((key) => decodeKey(key, shardSchema) ?? [])) {
+  const entries = new Map<string, PlaceEntry>();
+
+  for (const entry of decodeShards(SHARD_KEY_PREFIX, shardSchema)) {
     entries.set(entry.place.id, entry);
   }
 
   const groups = decodeKey(STORAGE_KEYS.groups, groupsSchema);
   const storedState: StoredState = {
     entries,
+    orphanVisits: new Map(decodeShards(ORPHAN_KEY_PREFIX, orphanShardSchema)),
     groups: groups && new Map(groups.map((group) => [group.id, group])),
     settings: decodeKey(STORAGE_KEYS.settings, settingsSchema),
     session: decodeKey(STORAGE_KEYS.session, sessionSchema),

@@ -11,6 +11,7 @@ export const STORAGE_KEYS = {
 } as const;
 
 export const SHARD_KEY_PREFIX = 'verdue:places:';
+export const ORPHAN_KEY_PREFIX = 'verdue:orphans:';
 export const BACKUP_KEY_PREFIX = 'verdue:backup:';
 
 /** Two hexadecimal digits give 256 shards, which keeps each far below Android's 2 MB value limit. */

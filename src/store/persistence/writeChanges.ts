@@ -1,20 +1,34 @@
-import type { PlaceEntry } from '../../domain/placeEntry';
-import type { KeyValuePair, KeyValueStorage } from '../../services/KeyValueStorage';
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import type { PersistedState } from '../appState';
 import type { ChangeSet, Section } from './changeSet';
-import { encodeValue, getShardId, SHARD_KEY_PREFIX, STORAGE_KEYS } from './storageFormat';
+import {
+  encodeValue,
+  getShardId,
+  ORPHAN_KEY_PREFIX,
+  SHARD_KEY_PREFIX,
+  STORAGE_KEYS,
+} from './storageFormat';
 
-function encodeShards(entries: PersistedState['entries'], shardIds: Set<string>): KeyValuePair[] {
-  const shards = new Map<string, PlaceEntry[]>(Array.from(shardIds, (shardId) => [shardId, []]));
+function collectShards<Value>(
+  valuesByPlaceId: ReadonlyMap<string, Value>,
+  shardIds: Set<string>,
+  toItem: (value: Value, placeId: string) => unknown,
+): Map<string, unknown[]> {
+  const shards = new Map<string, unknown[]>(Array.from(shardIds, (shardId) => [shardId, []]));
 
-  entries.forEach((entry, placeId) => shards.get(getShardId(placeId))?.push(entry));
+  if (shards.size > 0) {
+    valuesByPlaceId.forEach((value, placeId) =>
+      shards.get(getShardId(placeId))?.push(toItem(value, placeId)),
+    );
+  }
 
-  return Array.from(shards, ([shardId, shard]) => [SHARD_KEY_PREFIX + shardId, encodeValue(shard)]);
+  return shards;
 }
 
 /**
  * `multiSet` is not atomic on iOS. This order leaves valid data after any interruption: groups
- * before their places, and the sync cursor after the records that it covers.
+ * before their places, a copy before the removal of its original, and the sync cursor after the
+ * records that it covers.
  */
 export async function writeChanges(
   storage: KeyValueStorage,
@@ -27,12 +41,36 @@ export async function writeChanges(
     }
   }
 
-  await writeSection('groups', [...state.groups.values()]);
-
-  if (changes.shardIds.size > 0) {
-    await storage.multiSet(encodeShards(state.entries, changes.shardIds));
+  async function writeShards(keyPrefix: string, shards: Map<string, unknown[]>): Promise<void> {
+    if (shards.size > 0) {
+      await storage.multiSet(
+        Array.from(shards, ([shardId, items]) => [keyPrefix + shardId, encodeValue(items)]),
+      );
+    }
   }
 
+  async function writeRecords(records: Pick<PersistedState, 'groups' | 'entries'>): Promise<void> {
+    const shards = collectShards(records.entries, changes.shardIds, (entry) => entry);
+
+    await writeSection('groups', [...records.groups.values()]);
+    await writeShards(SHARD_KEY_PREFIX, shards);
+  }
+
+  if (changes.removedGroups.size > 0 || changes.removedEntries.size > 0) {
+    await writeRecords({
+      groups: new Map([...changes.removedGroups, ...state.groups]),
+      entries: new Map([...changes.removedEntries, ...state.entries]),
+    });
+  }
+
+  await writeRecords(state);
+  await writeShards(
+    ORPHAN_KEY_PREFIX,
+    collectShards(state.orphanVisits, changes.orphanShardIds, (visits, placeId) => [
+      placeId,
+      visits,
+    ]),
+  );
   await writeSection('settings', state.settings);
   await writeSection('session', state.session);
   await writeSection('sync', state.sync);
