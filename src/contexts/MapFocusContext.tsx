@@ -1,18 +1,22 @@
 /** Lets a sheet tell the map beneath it what to highlight and keep in view. */
-import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
-  useCallback,
   useContext,
+  useEffect,
   useState,
   type Dispatch,
   type PropsWithChildren,
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Coordinates } from '../domain/geo';
+import { useIsOverMap } from '../hooks/useIsOverMap';
 import { useRequiredContext } from './useRequiredContext';
+
+/** A pin stands above its position, so it looks centered when the position is this much lower. */
+const PIN_CENTER_OFFSET = 20;
 
 export interface MapFocus extends Coordinates {
   /** The selected place, or null for a draft pin. */
@@ -38,15 +42,25 @@ export function useMapFocus(): MapFocus | null {
   return useContext(MapFocusContext);
 }
 
-/** Applies `focus`, which must be memoized, while the calling screen is focused. */
+/** Returns where the map puts the focused position, in points from the top of the window. */
+export function useMapFocusY(sheetHeight: number): number {
+  const sheetTop = useSafeAreaFrame().height - sheetHeight;
+
+  return (useSafeAreaInsets().top + sheetTop) / 2 + PIN_CENTER_OFFSET;
+}
+
+/** Applies `focus`, which must be memoized, while the calling sheet is open over the Map tab. */
 export function useRequestMapFocus(focus: MapFocus | null): void {
   const setFocus = useRequiredContext(SetMapFocusContext, 'MapFocusProvider');
+  const isOverMap = useIsOverMap();
 
-  useFocusEffect(
-    useCallback(() => {
-      setFocus(focus);
+  useEffect(() => {
+    if (!isOverMap) {
+      return undefined;
+    }
 
-      return () => setFocus((current) => (current === focus ? null : current));
-    }, [focus, setFocus]),
-  );
+    setFocus(focus);
+
+    return () => setFocus((current) => (current === focus ? null : current));
+  }, [focus, isOverMap, setFocus]);
 }

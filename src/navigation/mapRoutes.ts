@@ -21,6 +21,8 @@ export interface MapParams {
   pinAdjustment?: PlaceFormState;
   /** Set by the place form when it returns, so that no filter hides the new pin. */
   addedPlaceId?: string;
+  /** Clears the filters and fits the camera to these places. */
+  fitPlaceIds?: string[];
 }
 
 /** Search and "Adjust pin" take the whole window. */

@@ -1,60 +1,137 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { LapsedPlanBanner } from '../../components/LapsedPlanBanner';
-import { ToastOutlet } from '../../components/ToastOutlet';
 import { useMapFocus } from '../../contexts/MapFocusContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAppStore } from '../../contexts/StoreContext';
-import type { Camera, Coordinates } from '../../domain/geo';
-import { createDraft } from '../../domain/placeDraft';
-import { usePlaceStatus, useRankedPlaces } from '../../hooks/useRankedPlaces';
-import { updateSettings } from '../../store/actions/settingsActions';
-import { spacing } from '../../styles/tokens';
+import { useToast } from '../../contexts/ToastContext';
+import type { Coordinates } from '../../domain/geo';
+import type { PlaceFormState } from '../../navigation/mapRoutes';
+import type { RootScreenProps, TabParamList } from '../../navigation/routes';
+import type { MapViewHandle } from '../../services/MapView';
+import { AdjustPinMode } from './AdjustPinMode';
+import { BrowseMode } from './BrowseMode';
+import { MapLayer } from './MapControls';
+import { SearchMode } from './search/SearchMode';
+import { usePlaceSearch } from './search/usePlaceSearch';
+import { useMapCamera } from './useMapCamera';
+import { useMapFilter } from './useMapFilter';
+import { useMapPins } from './useMapPins';
+import { useMapSheets } from './useMapSheets';
 
-const WORLD_CAMERA: Camera = { lat: 20, lng: 0, zoom: 1 };
+type MapScreenProps = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, 'Map'>,
+  RootScreenProps<'Tabs'>
+>;
 
-export function MapScreen(): ReactNode {
+const ignorePress = (): void => undefined;
+
+/** Search and "Adjust pin" are modes of this screen, because a modal route blocks touches to the map. */
+export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
+  const { searchText, pinAdjustment, addedPlaceId, fitPlaceIds } = route.params ?? {};
+  const { t } = useTranslation();
   const { MapView } = useServices();
-  const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const store = useAppStore();
-  const places = useRankedPlaces();
-  const selectedPlace = usePlaceStatus(useMapFocus()?.placeId ?? null);
-  const [initialCamera] = useState(() => store.getState().settings.lastCamera ?? WORLD_CAMERA);
+  const { showToast } = useToast();
+  const frame = useSafeAreaFrame();
+  const focus = useMapFocus();
+  const [cardInset, setCardInset] = useState(0);
+  const [panelInset, setPanelInset] = useState(0);
 
-  function addPlaceAt(coordinates: Coordinates): void {
-    navigation.navigate('PlaceForm', { draft: createDraft(coordinates) });
+  const mapRef = useRef<MapViewHandle>(null);
+  const { initialCamera, saveCamera, showPosition } = useMapCamera(mapRef, fitPlaceIds);
+  const filter = useMapFilter({ addedPlaceId, fitPlaceIds });
+  const search = usePlaceSearch(mapRef, searchText);
+  const pins = useMapPins(filter.places, search.results);
+  const sheets = useMapSheets(mapRef, filter.groupId);
+  const isSearching = searchText !== undefined && !pinAdjustment;
+
+  function addPlaceWithHaptic(position: Coordinates): void {
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    sheets.addPlaceAt(position);
   }
+
+  function openMarker(providerId: string): void {
+    const result = search.results.find((candidate) => candidate.providerId === providerId);
+
+    if (result) {
+      sheets.openResult(result);
+    }
+  }
+
+  function reopenForm({ placeId, draft }: PlaceFormState, { lat, lng }: Coordinates): void {
+    navigation.setParams({ pinAdjustment: undefined });
+    navigation.navigate('PlaceForm', { placeId, draft: { ...draft, lat, lng } });
+  }
+
+  const pressHandlers = pinAdjustment
+    ? {
+        onMapPress: showPosition,
+        onMapLongPress: showPosition,
+        onPlacesPress: ignorePress,
+        onSearchMarkerPress: ignorePress,
+      }
+    : {
+        onMapPress: isSearching ? () => Keyboard.dismiss() : sheets.addPlaceAt,
+        onMapLongPress: addPlaceWithHaptic,
+        onPlacesPress: sheets.openPlaces,
+        onSearchMarkerPress: openMarker,
+      };
 
   return (
     <View style={styles.screen}>
-      <MapView
-        initialCamera={initialCamera}
-        places={places}
-        selectedPlace={selectedPlace ?? null}
-        draftPin={null}
-        searchMarkers={[]}
-        userPosition={null}
-        bottomInset={0}
-        onMapPress={addPlaceAt}
-        onMapLongPress={addPlaceAt}
-        onPlacesPress={([placeId]) => placeId && navigation.navigate('PlaceSheet', { placeId })}
-        onSearchMarkerPress={() => undefined}
-        onCameraChange={(lastCamera) => updateSettings(store, { lastCamera })}
-        onUnavailable={() => undefined}
-      />
-      <View style={[styles.top, { top: insets.top }]}>
-        <LapsedPlanBanner />
+      {/* The map extends under the tab bar, so that it does not shift when a mode hides the bar. */}
+      <View style={{ height: frame.height }}>
+        <MapView
+          ref={mapRef}
+          initialCamera={initialCamera}
+          bottomInset={focus?.sheetHeight ?? (isSearching ? panelInset : cardInset)}
+          onCameraChange={saveCamera}
+          onUnavailable={() => showToast({ message: t('map.unavailable') })}
+          {...pins}
+          {...pressHandlers}
+        />
       </View>
-      <ToastOutlet edge="bottom" inset={0} />
+      <MapLayer isVisible={!focus && !pinAdjustment}>
+        {searchText === undefined ? (
+          <BrowseMode
+            filter={filter}
+            onSearchPress={() => navigation.setParams({ searchText: '' })}
+            onAddPress={() => sheets.addPlaceAtCenter('')}
+            onLocated={showPosition}
+            onBottomInsetChange={setCardInset}
+          />
+        ) : (
+          <SearchMode
+            key={searchText}
+            initialText={searchText}
+            search={search}
+            onResultPress={sheets.openResult}
+            onPlacePress={(placeId) => sheets.openPlaces([placeId])}
+            onAddByName={sheets.addPlaceAtCenter}
+            onClose={() => navigation.setParams({ searchText: undefined })}
+            onBottomInsetChange={setPanelInset}
+          />
+        )}
+      </MapLayer>
+      {pinAdjustment && (
+        <MapLayer isVisible>
+          <AdjustPinMode
+            mapRef={mapRef}
+            initialPosition={pinAdjustment.draft}
+            onFinish={(position) => reopenForm(pinAdjustment, position)}
+            onLocated={showPosition}
+            onBottomInsetChange={setCardInset}
+          />
+        </MapLayer>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  top: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  screen: { flex: 1, overflow: 'hidden' },
 });

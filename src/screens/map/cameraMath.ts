@@ -1,0 +1,65 @@
+import type { Camera, Coordinates } from '../../domain/geo';
+import { getScreenOffset, MIN_ZOOM } from '../../map/projection';
+
+export const STREET_ZOOM = 15;
+
+/** Further out than this, a position cannot be told from the rest of its city. */
+export const MIN_CITY_ZOOM = 11;
+
+const WORLD_VIEW_LATITUDE = 15;
+const MINUTES_PER_LONGITUDE_DEGREE = 4;
+const MAX_LONGITUDE = 180;
+
+/** The side of a square that the controls leave free on the smallest phone, in points. */
+const FIT_SIZE = 190;
+const CITY_RADIUS_DEGREES = 0.3;
+
+const MIN_PAN_POINTS = 32;
+const MIN_ZOOM_CHANGE = 0.25;
+
+function getRange(values: number[]): [min: number, max: number] {
+  return [
+    values.reduce((first, second) => Math.min(first, second)),
+    values.reduce((first, second) => Math.max(first, second)),
+  ];
+}
+
+/** Shows the user's side of the world without reading their location. */
+export function getTimeZoneCamera(utcOffsetMinutes: number): Camera {
+  const lng = Math.min(utcOffsetMinutes / MINUTES_PER_LONGITUDE_DEGREE, MAX_LONGITUDE);
+
+  return { lat: WORLD_VIEW_LATITUDE, lng, zoom: MIN_ZOOM };
+}
+
+/** Fits the city of the median position, so that a few places abroad do not zoom out to the world. */
+export function getFittingCamera(positions: readonly Coordinates[]): Camera | null {
+  const sortedPositions = [...positions].sort((first, second) => first.lng - second.lng);
+  const median = sortedPositions[Math.floor(positions.length / 2)];
+
+  if (!median) {
+    return null;
+  }
+
+  const cityPositions = positions.filter(
+    ({ lat, lng }) => Math.hypot(lat - median.lat, lng - median.lng) <= CITY_RADIUS_DEGREES,
+  );
+  const [south, north] = getRange(cityPositions.map(({ lat }) => lat));
+  const [west, east] = getRange(cityPositions.map(({ lng }) => lng));
+  const sizeAtZoomZero = getScreenOffset(
+    { lat: north, lng: west, zoom: 0 },
+    { lat: south, lng: east },
+  );
+  const zoom = Math.log2(FIT_SIZE / Math.max(sizeAtZoomZero.x, sizeAtZoomZero.y));
+
+  return { lat: (south + north) / 2, lng: (west + east) / 2, zoom: Math.min(zoom, STREET_ZOOM) };
+}
+
+/** Ignores a change that is too small to show another area. */
+export function hasCameraMoved(from: Camera, to: Camera): boolean {
+  const offset = getScreenOffset(from, to);
+
+  return (
+    Math.hypot(offset.x, offset.y) >= MIN_PAN_POINTS ||
+    Math.abs(to.zoom - from.zoom) >= MIN_ZOOM_CHANGE
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '../../../components/PillButton';
+import { useAppState } from '../../../contexts/StoreContext';
+import { hasCameraMoved } from '../../../domain/mapCamera';
+import type { PlaceSearch } from './usePlaceSearch';
+
+/** Appears once the map has left the view that was searched. */
+export function SearchAgainButton({ search }: { search: PlaceSearch }): ReactNode {
+  const { t } = useTranslation();
+  const { camera, repeatSearch } = search;
+  const lastCamera = useAppState(({ settings }) => settings.lastCamera);
+
+  if (!camera || !lastCamera || !hasCameraMoved(camera, lastCamera)) {
+    return null;
+  }
+
+  return (
+    <View style={styles.container}>
+      <PillButton label={t('search.again')} icon="refresh" isFloating onPress={repeatSearch} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'center' },
+});

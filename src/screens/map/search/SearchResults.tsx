@@ -1,0 +1,125 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { PlaceLink } from '../../../components/PlaceLink';
+import { SkeletonRows } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { filterByText } from '../../../domain/placeFilter';
+import { useRankedPlaces } from '../../../hooks/useRankedPlaces';
+import { spacing } from '../../../styles/tokens';
+import { ResultList } from './ResultList';
+import { ROW_ICON_SIZE } from './ResultRow';
+import { SearchMessage } from './SearchMessage';
+import { hasCriteria } from './searchVisibleArea';
+import type { PlaceSearch, SearchResult } from './usePlaceSearch';
+
+const MAX_OWN_PLACE_COUNT = 3;
+
+export interface SearchResultsProps {
+  search: PlaceSearch;
+  onResultPress: (result: SearchResult) => void;
+  onPlacePress: (placeId: string) => void;
+  onAddByName: (name: string) => void;
+}
+
+/** The user's own places of that name, which the place data may not know. Works offline. */
+function OwnPlaces({ search, onPlacePress }: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const rankedPlaces = useRankedPlaces();
+  const { criteria, results } = search;
+
+  const statuses = useMemo(() => {
+    const listedIds = new Set(results.map(({ savedPlaceId }) => savedPlaceId));
+    const matches = criteria.text === '' ? [] : filterByText(rankedPlaces, criteria.text);
+
+    return matches.filter(({ place }) => !listedIds.has(place.id)).slice(0, MAX_OWN_PLACE_COUNT);
+  }, [rankedPlaces, criteria.text, results]);
+
+  if (statuses.length === 0) {
+    return null;
+  }
+
+  return (
+    <View style={styles.ownPlaces}>
+      <Text variant="section" role="heading">
+        {t('search.yourPlaces')}
+      </Text>
+      {statuses.map((status) => (
+        <PlaceLink
+          key={status.place.id}
+          status={status}
+          badgeSize={ROW_ICON_SIZE}
+          onPress={() => onPlacePress(status.place.id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { state, criteria, results, camera, repeatSearch } = search;
+
+  if (state === 'loading') {
+    return (
+      <View style={styles.skeleton}>
+        <SkeletonRows rowCount={3} />
+      </View>
+    );
+  }
+
+  if (state !== 'loaded') {
+    return (
+      <SearchMessage kind={state}>
+        {hasCriteria(criteria) && (
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            tone="tonal"
+            size="compact"
+            onPress={repeatSearch}
+          />
+        )}
+      </SearchMessage>
+    );
+  }
+
+  if (camera && results.length > 0) {
+    return (
+      <ResultList
+        results={results}
+        category={criteria.category}
+        center={camera}
+        onResultPress={onResultPress}
+      />
+    );
+  }
+
+  return (
+    <SearchMessage kind="empty">
+      <Button
+        label={t('search.addByHand')}
+        icon="add"
+        tone="tonal"
+        size="compact"
+        onPress={() => onAddByName(criteria.text)}
+      />
+    </SearchMessage>
+  );
+}
+
+export function SearchResults(props: SearchResultsProps): ReactNode {
+  return (
+    <>
+      <OwnPlaces {...props} />
+      <AreaResults {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ownPlaces: { marginBottom: spacing.sm },
+  skeleton: { marginHorizontal: -spacing.lg },
+});

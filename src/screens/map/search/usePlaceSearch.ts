@@ -1,0 +1,90 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+
+import { ApiError } from '../../../api/ApiError';
+import { useApiClient, useIsConnected } from '../../../contexts/ApiContext';
+import type { Camera } from '../../../domain/geo';
+import { usePlaceIndex } from '../../../hooks/usePlaceIndex';
+import type { MapRef } from '../useMapCamera';
+import { useResetOnChange } from '../useResetOnChange';
+import {
+  hasCriteria,
+  searchVisibleArea,
+  type FoundPlace,
+  type SearchCriteria,
+} from './searchVisibleArea';
+
+export type SearchState = 'idle' | 'loading' | 'loaded' | 'unavailable' | 'areaTooLarge';
+
+export interface SearchResult extends FoundPlace {
+  savedPlaceId: string | undefined;
+}
+
+export interface PlaceSearch {
+  criteria: SearchCriteria;
+  setCriteria: Dispatch<SetStateAction<SearchCriteria>>;
+  state: SearchState;
+  results: SearchResult[];
+  /** The view that `results` were found in. */
+  camera: Camera | undefined;
+  repeatSearch: () => void;
+}
+
+function getSearchState(
+  { isFetching, isSuccess, error }: UseQueryResult,
+  isConnected: boolean,
+): SearchState {
+  if (isFetching) {
+    return 'loading';
+  }
+
+  if (isSuccess) {
+    return 'loaded';
+  }
+
+  if (error instanceof ApiError && error.code === 'search_timeout') {
+    return 'areaTooLarge';
+  }
+
+  return error || !isConnected ? 'unavailable' : 'idle';
+}
+
+/** `initialText` is undefined while Search is closed. Each change of it starts a new search. */
+export function usePlaceSearch(mapRef: MapRef, initialText: string | undefined): PlaceSearch {
+  const client = useApiClient();
+  const isConnected = useIsConnected();
+  const initialCriteria = { text: initialText ?? '', category: null };
+  const [criteria, setCriteria] = useState<SearchCriteria>(initialCriteria);
+
+  useResetOnChange(initialText, () => setCriteria(initialCriteria));
+
+  // The bounds are not in the key, since panning must not search. So no result may be cached.
+  const query = useQuery({
+    queryKey: ['placeSearch', criteria],
+    queryFn: ({ signal }) => searchVisibleArea(mapRef, criteria, { client, signal }),
+    enabled: isConnected && hasCriteria(criteria),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  const state = getSearchState(query, isConnected);
+  const response = state === 'loaded' ? query.data : undefined;
+  const placeIndex = usePlaceIndex(initialText !== undefined);
+  const results = useMemo(
+    () =>
+      (response?.places ?? []).map((place) => ({
+        ...place,
+        savedPlaceId: placeIndex.findMatch(place)?.id,
+      })),
+    [response, placeIndex],
+  );
+
+  return {
+    criteria,
+    setCriteria,
+    state,
+    results,
+    camera: response?.camera,
+    repeatSearch: () => void query.refetch(),
+  };
+}

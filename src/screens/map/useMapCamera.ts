@@ -1,0 +1,127 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useLocationFix } from '../../contexts/LocationContext';
+import { useMapFocus, useMapFocusY } from '../../contexts/MapFocusContext';
+import { useAppStore } from '../../contexts/StoreContext';
+import type { Camera, Coordinates } from '../../domain/geo';
+import { isInBounds } from '../../domain/isInBounds';
+import { useRankedPlaces } from '../../hooks/useRankedPlaces';
+import type { CameraTarget, MapViewHandle } from '../../services/MapView';
+import { updateSettings } from '../../store/actions/settingsActions';
+import { getFittingCamera, getTimeZoneCamera, MIN_CITY_ZOOM, STREET_ZOOM } from './cameraMath';
+
+export type MapRef = RefObject<MapViewHandle | null>;
+
+type ShowPosition = (target: CameraTarget) => void;
+
+interface MapCamera {
+  initialCamera: Camera;
+  saveCamera: (camera: Camera) => void;
+  /** Keeps the user's zoom, unless the map is too far out to recognize the position. */
+  showPosition: ShowPosition;
+}
+
+function useFocusInView(showPosition: ShowPosition): void {
+  const { lat, lng, sheetHeight = 0 } = useMapFocus() ?? {};
+  const offsetY = useSafeAreaFrame().height / 2 - useMapFocusY(sheetHeight);
+  const showFocus = useEffectEvent(showPosition);
+
+  useEffect(() => {
+    if (lat !== undefined && lng !== undefined) {
+      showFocus({ lat, lng, offsetY });
+    }
+  }, [lat, lng, offsetY]);
+}
+
+function useLocateOnOpen(showPosition: ShowPosition): void {
+  const store = useAppStore();
+  const focus = useMapFocus();
+  const requestFix = useEffectEvent(useLocationFix().requestFix);
+
+  // A slow fix must not pull the map away from a sheet that was opened in the meantime.
+  const showFix = useEffectEvent((fix: Coordinates | null) => {
+    if (fix && !focus) {
+      showPosition(fix);
+    }
+  });
+
+  useEffect(() => {
+    if (store.getState().settings.locateOnOpen) {
+      void requestFix().then((fix) => showFix(fix));
+    }
+  }, [store]);
+}
+
+/** Waits until the screen is focused, so that an import or a paged sync has delivered its places. */
+function useFirstPlacesInView(mapRef: MapRef): void {
+  const statuses = useRankedPlaces();
+  const isReady = useIsFocused() && statuses.length > 0;
+  const isAwaitingPlaces = useRef(statuses.length === 0);
+
+  const showPlaces = useEffectEvent(async (map: MapViewHandle) => {
+    const places = statuses.map(({ place }) => place);
+    const [{ zoom }, bounds] = await Promise.all([map.getCamera(), map.getVisibleBounds()]);
+    const isAnyInView = zoom >= MIN_CITY_ZOOM && places.some((place) => isInBounds(place, bounds));
+    const camera = getFittingCamera(places);
+
+    if (camera && !isAnyInView) {
+      map.moveCamera(camera);
+    }
+  });
+
+  useEffect(() => {
+    if (isReady && isAwaitingPlaces.current && mapRef.current) {
+      isAwaitingPlaces.current = false;
+      void showPlaces(mapRef.current);
+    }
+  }, [isReady, mapRef]);
+}
+
+function usePlacesInView(mapRef: MapRef, placeIds: string[] | undefined): void {
+  const store = useAppStore();
+
+  useEffect(() => {
+    const { entries } = store.getState();
+    const camera = getFittingCamera(placeIds?.flatMap((id) => entries.get(id)?.place ?? []) ?? []);
+
+    if (camera) {
+      mapRef.current?.moveCamera(camera);
+    }
+  }, [store, mapRef, placeIds]);
+}
+
+/** Reads the saved camera without subscribing to it, so that panning renders nothing. */
+export function useMapCamera(mapRef: MapRef, fitPlaceIds: string[] | undefined): MapCamera {
+  const store = useAppStore();
+  const statuses = useRankedPlaces();
+  const [initialCamera] = useState(
+    () =>
+      store.getState().settings.lastCamera ??
+      getFittingCamera(statuses.map(({ place }) => place)) ??
+      getTimeZoneCamera(-new Date().getTimezoneOffset()),
+  );
+
+  function showPosition({ lat, lng, offsetY }: CameraTarget): void {
+    const { zoom } = store.getState().settings.lastCamera ?? initialCamera;
+
+    mapRef.current?.moveCamera({
+      lat,
+      lng,
+      offsetY,
+      zoom: zoom < MIN_CITY_ZOOM ? STREET_ZOOM : undefined,
+    });
+  }
+
+  useFocusInView(showPosition);
+  useLocateOnOpen(showPosition);
+  useFirstPlacesInView(mapRef);
+  usePlacesInView(mapRef, fitPlaceIds);
+
+  return {
+    initialCamera,
+    saveCamera: (lastCamera) => updateSettings(store, { lastCamera }),
+    showPosition,
+  };
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { ConfirmDialog } from '../../components/Dialog';
+import type { PlaceStatus } from '../../domain/placeStatus';
+
+interface AlreadySavedNoticeProps {
+  status: PlaceStatus;
+  /** Opening the saved place then asks first, since it closes the form. */
+  hasTypedNote: boolean;
+  onOpen: () => void;
+}
+
+export function AlreadySavedNotice({
+  status: { place, group },
+  hasTypedNote,
+  onOpen,
+}: AlreadySavedNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestConfirmation(): void {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <Banner
+        tone="tonal"
+        icon="bookmark"
+        title={t('placeForm.alreadySaved.title')}
+        message={t('placeForm.alreadySaved.message', { name: place.name, group: group.name })}
+        action={{
+          label: t('placeForm.alreadySaved.open'),
+          onPress: hasTypedNote ? requestConfirmation : onOpen,
+        }}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('placeForm.alreadySaved.discardTitle')}
+          message={t('placeForm.alreadySaved.discardMessage')}
+          confirmLabel={t('common.discard.confirm')}
+          cancelLabel={t('common.discard.cancel')}
+          isDestructive
+          onConfirm={onOpen}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
