@@ -27,7 +27,7 @@ function parseQuery<Query>(schema: z.ZodType<Query>, { query }: FakeRequest): Qu
   const result = schema.safeParse(Object.fromEntries(query));
 
   if (!result.success) {
-    throw new FakeHttpError(400, 'invalid_request', z.prettifyError(result.error));
+    throw new FakeHttpError(400, 'validation_failed', z.prettifyError(result.error));
   }
 
   return result.data;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '../../../components/PillButton';
 import { useAppState } from '../../../contexts/StoreContext';
-import { hasCameraMoved } from '../../../domain/mapCamera';
+import { hasCameraMoved } from '../cameraMath';
 import type { PlaceSearch } from './usePlaceSearch';
 
 /** Appears once the map has left the view that was searched. */
