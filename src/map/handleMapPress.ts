@@ -3,20 +3,12 @@ import type { MapViewProps } from '../services/MapView';
 import type { PinFeature } from './features';
 import { PRESSABLE_LAYER_IDS } from './layers/mapLayers';
 import type { ClusterFeature, MapEngine } from './mapEngine';
+import { openCluster } from './openCluster';
 import { PIN_HEAD_HEIGHTS } from './pinImages';
-import {
-  getScreenOffset,
-  getTargetCamera,
-  MAX_ZOOM,
-  toCoordinates,
-  type ScreenPoint,
-} from './projection';
+import { getScreenOffset, toCoordinates, type ScreenPoint } from './projection';
 
 /** Extends the smallest pin to a touch target of 44 points. */
 const HIT_SLOP = 8;
-
-/** At exactly its expansion zoom, the parts of a cluster can still touch. */
-const EXPANSION_ZOOM_MARGIN = 0.5;
 
 export type PressableFeature = PinFeature | ClusterFeature;
 
@@ -62,24 +54,6 @@ async function findPressedFeature(
   return features.sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
-async function openCluster(
-  engine: MapEngine,
-  cluster: ClusterFeature,
-  callbacks: PressCallbacks,
-): Promise<void> {
-  const expansionZoom = await engine.getClusterExpansionZoom(cluster);
-
-  if (expansionZoom <= MAX_ZOOM) {
-    const center = toCoordinates(cluster.geometry.coordinates);
-
-    engine.animateCamera(getTargetCamera(center, expansionZoom + EXPANSION_ZOOM_MARGIN));
-  } else {
-    const leaves = await engine.getClusterLeaves(cluster);
-
-    callbacks.onPlacesPress(leaves.map(({ properties }) => properties?.placeId));
-  }
-}
-
 /** Routes a tap to the cluster, place, search marker or empty map under it. */
 export async function handleMapPress(
   engine: MapEngine,
@@ -91,7 +65,7 @@ export async function handleMapPress(
   if (!feature) {
     callbacks.onMapPress(press.coordinates);
   } else if (isCluster(feature)) {
-    await openCluster(engine, feature, callbacks);
+    await openCluster(engine, feature, callbacks.onPlacesPress);
   } else if ('placeId' in feature.properties) {
     callbacks.onPlacesPress([feature.properties.placeId]);
   } else if ('providerId' in feature.properties) {

@@ -22,7 +22,7 @@ export interface MapEngine {
   animateCamera(camera: Camera): void;
   queryFeatures(rect: ScreenRect, layerIds: string[]): Promise<Feature[]>;
   getClusterExpansionZoom(cluster: ClusterFeature): Promise<number>;
-  getClusterLeaves(cluster: ClusterFeature): Promise<Feature[]>;
+  getClusterLeaves(cluster: ClusterFeature, limit: number): Promise<Feature[]>;
 }
 
 export function createMapHandle(engine: MapEngine): MapViewHandle {

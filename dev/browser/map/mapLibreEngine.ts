@@ -22,7 +22,7 @@ export function createMapLibreEngine(map: MapLibreMap): MapEngine {
       ),
     getClusterExpansionZoom: ({ properties }) =>
       getPlaceSource().getClusterExpansionZoom(properties.cluster_id),
-    getClusterLeaves: ({ properties }) =>
-      getPlaceSource().getClusterLeaves(properties.cluster_id, properties.point_count, 0),
+    getClusterLeaves: ({ properties }, limit) =>
+      getPlaceSource().getClusterLeaves(properties.cluster_id, limit, 0),
   };
 }
