@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@rnmapbox',
   '@gorhom',
+  'uuid',
   '@shopify/flash-list',
 ];
 

@@ -71,7 +71,7 @@ export function CalendarDatePicker({
           <Button
             key={date}
             label={String(index + 1)}
-            aria-label={date}
+            aria-label={moment(date).format('D MMMM')}
             size="compact"
             tone={date === selectedDate ? 'primary' : 'text'}
             disabled={date > maximumDate}
