@@ -1,4 +1,4 @@
-import { hasExtension, TABLE_EXTENSIONS, TEXT_EXTENSIONS } from './fileNames';
+import { ARCHIVE_EXTENSIONS, hasExtension, TABLE_EXTENSIONS, TEXT_EXTENSIONS } from './fileNames';
 import { isBackup, readBackup } from './formats/backup';
 import { readCsv } from './formats/csv';
 import { readGeoJson } from './formats/geoJson';
@@ -64,21 +64,28 @@ async function readRows(
 ): Promise<RowSource> {
   const text = decodeText(fileName, bytes);
   const firstCharacter = /\S/.exec(text)?.[0];
-  const isTable = hasExtension(fileName, TABLE_EXTENSIONS);
   await onProgress(0);
 
   if (firstCharacter === undefined) {
     return { rowReaders: [] };
   }
 
-  if (!isTable && firstCharacter === '<') {
+  if (hasExtension(fileName, TABLE_EXTENSIONS)) {
+    return readCsv(text, dateOrder, onProgress);
+  }
+
+  if (firstCharacter === '<') {
     assertXmlSize(bytes.length);
 
     return readXml(text);
   }
 
-  if (!isTable && ['{', '['].includes(firstCharacter)) {
+  if (['{', '['].includes(firstCharacter)) {
     return readJson(text);
+  }
+
+  if (hasExtension(fileName, [...TEXT_EXTENSIONS, ...ARCHIVE_EXTENSIONS])) {
+    throw new ImportError({ code: 'damaged' }, `${fileName} cannot start with ${firstCharacter}`);
   }
 
   return readCsv(text, dateOrder, onProgress);

@@ -45,3 +45,7 @@ export async function forEachInBatches<Item>(
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
+
+export function toPercent(fraction: number): number {
+  return Math.round(fraction * 100);
+}

@@ -2,6 +2,7 @@ export interface PickedFile {
   name: string;
   /** Known before reading, so that an oversized file is refused without loading it. */
   byteCount: number;
+  /** Call it once: it can delete the temporary copy that it reads. */
   readBytes(): Promise<Uint8Array>;
 }
 

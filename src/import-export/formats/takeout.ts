@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { FeatureProperties } from '../parsing/feature';
 import { readObjectFields } from '../parsing/fieldLabels';
-import { isValidPosition, parsePositionPair } from '../parsing/position';
+import { parsePositionPair } from '../parsing/position';
 import { mapFieldsToRow, parseTimestamp, type SourceRow } from '../parsing/sourceRow';
 
 const olderLocationSchema = z.object({ 'Geo Coordinates': z.unknown().optional() }).catch({});
@@ -15,9 +15,8 @@ export function isTakeoutFeature(properties: FeatureProperties): boolean {
 /** The URL's query is a name, an address or a pair of coordinates. */
 function readNameFromUrl(url = ''): string {
   const query = new URLSearchParams(url.split('?')[1]).get('q') ?? '';
-  const position = parsePositionPair(query);
 
-  return position && isValidPosition(position) ? '' : query;
+  return parsePositionPair(query) ? '' : query;
 }
 
 export function mapTakeoutFields(properties: FeatureProperties): SourceRow {

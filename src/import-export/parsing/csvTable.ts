@@ -6,6 +6,7 @@ import { findColumns, type Columns } from './fieldLabels';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 20_000;
+const EMPTY_CELL = /^[\s-]*$/;
 
 interface Header {
   delimiter: string;
@@ -55,9 +56,9 @@ function findHeader(text: string): Header {
   return header;
 }
 
-function isDataRow({ rowNumber, cells }: CsvRow, { rowIndex, labels }: Header): boolean {
+function isDataRow({ rowNumber, cells }: CsvRow, { rowIndex, labels, columns }: Header): boolean {
   const isBelowHeader = rowNumber > rowIndex + 1;
-  const isEmpty = cells.every((cell) => cell.trim() === '');
+  const isEmpty = [...columns.values()].every((index) => EMPTY_CELL.test(cells[index] ?? ''));
   const isRepeatedHeader = labels.every((label, index) => label === cells[index]);
 
   return isBelowHeader && !isEmpty && !isRepeatedHeader;

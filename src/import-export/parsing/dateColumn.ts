@@ -2,6 +2,7 @@
 import moment from 'moment';
 
 import { addDays } from '../../domain/calendarDate';
+import { foldText } from '../../domain/text';
 import { ImportError, type DateOrder, type DateReading } from '../ImportError';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
@@ -26,7 +27,7 @@ const MAX_DATE_LENGTH = 60;
 const MIN_YEAR = 1900;
 const NO_DATE = /^(?:[-–—?]*|never|none|null|nan|#?n\/?a)$/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
-const TIME_OF_DAY = /[T\s]\d{1,2}:\d{2}.*$/;
+const TIME_OF_DAY = /[t\s]\d{1,2}:\d{2}.*$/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b/i;
 const SEPARATORS = /[\s,./年月日-]+/g;
 const SINGLE_DIGIT = /\b\d\b/g;
@@ -50,7 +51,7 @@ function parseWithFormats(text: string, formats: readonly string[]): string | nu
 function normalizeDateText(text: string): string {
   const serialNumber = SERIAL_NUMBER.exec(text)?.[1];
 
-  return (serialNumber ? addDays(SERIAL_EPOCH, Number(serialNumber)) : text)
+  return (serialNumber ? addDays(SERIAL_EPOCH, Number(serialNumber)) : foldText(text))
     .slice(0, MAX_DATE_LENGTH)
     .replace(WEEKDAY, '')
     .replace(TIME_OF_DAY, '')

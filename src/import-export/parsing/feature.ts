@@ -1,12 +1,13 @@
 /** Reads a GeoJSON feature. KML and GPX are converted to features first. */
 import { z } from 'zod';
 
+import { foldText } from '../../domain/text';
 import { readObjectFields, toText } from './fieldLabels';
 import { choosePosition, parsePosition } from './position';
 import { mapFieldsToRow, type SourceRow } from './sourceRow';
 
 const simpleGeometrySchema = z.object({
-  type: z.string(),
+  type: z.string().trim().overwrite(foldText),
   coordinates: z.array(z.unknown()).catch([]),
 });
 
@@ -26,11 +27,11 @@ type FormatMapping = (properties: FeatureProperties, row: SourceRow) => SourceRo
 /** Returns undefined unless `geometry` has exactly one point. An outline may accompany it. */
 function findPointCoordinates(geometry: Geometry): unknown[] | undefined {
   const points = (geometry.geometries ?? [geometry]).flatMap(({ type, coordinates }) => {
-    if (type === 'MultiPoint') {
+    if (type === 'multipoint') {
       return coordinates.filter((point) => Array.isArray(point));
     }
 
-    return type === 'Point' ? [coordinates] : [];
+    return type === 'point' ? [coordinates] : [];
   });
 
   return points.length === 1 ? points[0] : undefined;

@@ -1,11 +1,14 @@
 import { coordinatesSchema, type Coordinates } from '../../domain/geo';
+import { foldText } from '../../domain/text';
 
 const MINUTES_PER_DEGREE = 60;
 const SECONDS_PER_DEGREE = 3600;
 const MAX_POSITION_LENGTH = 100;
 
 const DECIMAL = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:E[+-]?\d+)?$/;
-const SEXAGESIMAL = /^([NSEW+-]?)([\d.]+)(?:[°º](?:([\d.]+)['′’](?:([\d.]+)["″”])?)?)?([NSEW]?)$/;
+const SEXAGESIMAL = /^([NSEW+-]?)([\d.]+)(?:°(?:([\d.]+)['′](?:([\d.]+)["”'′]{1,2})?)?)?([NSEW]?)$/;
+const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
+const DIGIT = /[\d０-９]/;
 const WKT_POINT = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
 
 /** Tried in order, so that a comma is a decimal mark when anything else separates the pair. */
@@ -24,13 +27,18 @@ const URL_PATTERNS = [
 
 const ESCAPED_URL_PUNCTUATION = /%(?:20|21|2C|3A|40)/gi;
 
-/** Reads `-34.91`, `-34,91`, `34.91 S` and `34°54'36"S`. Returns NaN for anything else. */
+/** Reads `-34.91`, `-34,91`, `(34.91)`, `34.91 S` and `34°54'36"S`. Returns NaN for anything else. */
 function parseDegrees(text: string): number {
   if (text.length > MAX_POSITION_LENGTH) {
     return NaN;
   }
 
-  const compactText = text.replace(/\s/g, '').replace(/[−–]/, '-').replace(',', '.').toUpperCase();
+  const compactText = foldText(text.replace(/º/g, '°'))
+    .replace(/\s/g, '')
+    .replace(/[−–]/, '-')
+    .replace(',', '.')
+    .replace(ACCOUNTING_NEGATIVE, '-$1$2')
+    .toUpperCase();
 
   if (DECIMAL.test(compactText)) {
     return Number(compactText);
@@ -50,7 +58,7 @@ function parseDegrees(text: string): number {
 export function parsePosition(latitudeText = '', longitudeText = ''): Coordinates | null {
   const lat = parseDegrees(latitudeText);
   const lng = parseDegrees(longitudeText);
-  const hasDigits = /\d/.test(latitudeText + longitudeText);
+  const hasDigits = DIGIT.test(latitudeText + longitudeText);
 
   return !hasDigits || (lat === 0 && lng === 0) ? null : { lat, lng };
 }
@@ -64,7 +72,7 @@ export function parsePositionPair(text = ''): Coordinates | null {
   }
 
   const pair = PAIR_SEPARATORS.map((separator) => text.split(separator)).find(
-    (parts) => parts.length === 2,
+    (parts) => parts.length === 2 && !parts.map(parseDegrees).includes(NaN),
   );
 
   return pair ? parsePosition(pair[0], pair[1]) : null;

@@ -31,19 +31,16 @@ export function joinParagraphs(paragraphs: readonly (string | null | undefined)[
   return [...new Set(paragraphs.filter(Boolean))].join('\n');
 }
 
-function joinLines(text = ''): string {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .join(' ');
+function toSingleLine(text = ''): string {
+  return text.replace(/[ \t\r\n\u00a0]+/g, ' ');
 }
 
 export function mapFieldsToRow(fields: FieldTexts): SourceRow {
   return {
-    name: joinLines(fields.name),
-    address: joinLines(fields.address),
+    name: toSingleLine(fields.name),
+    address: toSingleLine(fields.address),
     note: joinParagraphs([fields.note, fields.comment]),
-    group: joinLines(fields.group),
+    group: toSingleLine(fields.group),
     position: choosePosition([
       parsePosition(fields.latitude, fields.longitude),
       parsePositionPair(fields.position),

@@ -1,0 +1,7 @@
+import type { PickedFile } from '../src/services/FileService';
+
+export function createPickedFile(name: string, content: string | Uint8Array): PickedFile {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+
+  return { name, byteCount: bytes.length, readBytes: async () => bytes };
+}
