@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICON_SIZE = 16;
+const ICON_SIZE = 15;
 
 interface PillButtonProps {
   label: string;
@@ -45,7 +45,7 @@ export function PillButton({
         ) : (
           <Icon name={icon} size={ICON_SIZE} color="primary" />
         )}
-        <Text variant="label" color="primary" style={styles.label}>
+        <Text variant="secondaryStrong" color="primary" style={styles.label}>
           {label}
         </Text>
       </View>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 5,
     minHeight: 36,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,

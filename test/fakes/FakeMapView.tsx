@@ -1,11 +1,11 @@
 import { useImperativeHandle, useState } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Bounds, Camera } from '../../src/domain/geo';
 import type { MapViewProps } from '../../src/services/MapView';
 import { getDueColor } from '../../src/styles/dueColor';
 
-export function getFakeBounds({ lat, lng, zoom }: Camera): Bounds {
+function getFakeBounds({ lat, lng, zoom }: Camera): Bounds {
   const halfSpan = 180 / 2 ** zoom;
 
   return {
@@ -18,7 +18,8 @@ export function getFakeBounds({ lat, lng, zoom }: Camera): Bounds {
 
 /**
  * Renders pins as a plain list of buttons labeled `Pin: <name>`, each in its due color.
- * A press on "Map surface" is a tap at the camera's position, and a `pan` event on it moves the camera.
+ * A press on "Map surface" is a tap at the camera's position. A `pan` event on it moves the camera,
+ * and an `unavailable` event fails the style.
  */
 export function FakeMapView({ ref, ...props }: MapViewProps) {
   const [camera, setCamera] = useState(props.initialCamera);
@@ -48,8 +49,9 @@ export function FakeMapView({ ref, ...props }: MapViewProps) {
         onPress={() => props.onMapPress(center)}
         onLongPress={() => props.onMapLongPress(center)}
         onPan={panTo}
+        onUnavailable={props.onUnavailable}
+        camera={camera}
       />
-      <Text>{`Camera: ${camera.lat}, ${camera.lng}, zoom ${camera.zoom}`}</Text>
       {props.places.map(({ place, dueRatio }) => (
         <Pressable
           key={place.id}

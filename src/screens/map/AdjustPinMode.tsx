@@ -16,7 +16,7 @@ import { LocateButton } from './LocateButton';
 import { MapControls } from './MapControls';
 import type { MapRef } from './useMapCamera';
 
-const BUILDING_ZOOM = 16.5;
+const BUILDING_ZOOM = 16;
 const PIN_SIZE = { width: 48, height: 60 };
 
 /** Its tip marks the center of the map. */

@@ -6,6 +6,7 @@ import { GroupFilterChips } from '../../components/GroupChips';
 import { IconButton } from '../../components/IconButton';
 import { LapsedPlanBanner } from '../../components/LapsedPlanBanner';
 import type { Coordinates } from '../../domain/geo';
+import { ResumeImportChip } from '../import-export/ResumeImportChip';
 import { FirstRunCard } from './FirstRunCard';
 import { GoNextCard } from './GoNextCard';
 import { LocateButton, MAP_BUTTON_SIZE } from './LocateButton';
@@ -29,17 +30,17 @@ export function BrowseMode({
   onBottomInsetChange,
 }: BrowseModeProps): ReactNode {
   const { t } = useTranslation();
+  const canFilter = filter.hasSavedPlaces || filter.groups.length > 1;
 
   return (
     <MapControls
       header={
         <>
           <SearchButton onPress={onSearchPress} />
-          {(filter.hasSavedPlaces || filter.groups.length > 1) && (
-            <ChipRow>
-              <GroupFilterChips filter={filter} isFloating />
-            </ChipRow>
-          )}
+          <ChipRow>
+            <ResumeImportChip />
+            {canFilter && <GroupFilterChips filter={filter} isFloating />}
+          </ChipRow>
           <LapsedPlanBanner />
         </>
       }

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
-import { DistanceFact, FactLine, HoursFact } from '../../components/PlaceFacts';
+import { DistanceFact, FactLine } from '../../components/PlaceFacts';
 import { PlaceLink } from '../../components/PlaceLink';
 import { Text } from '../../components/Text';
 import type { PlaceStatus } from '../../domain/placeStatus';
 import { findSoonestDue } from '../../domain/ranking';
 import { useDistance } from '../../hooks/useDistance';
+import { useOpenStatus } from '../../hooks/useOpenStatus';
 import { formatDueReason } from '../../i18n/formatDue';
 import { spacing } from '../../styles/tokens';
 import { Legend } from './Legend';
@@ -21,6 +22,7 @@ function NextPlace({ status }: { status: PlaceStatus }): ReactNode {
   const navigation = useNavigation();
   const { place, dueState } = status;
   const distance = useDistance(place);
+  const openState = useOpenStatus(place.hoursJson).state;
 
   return (
     <PlaceLink
@@ -30,7 +32,12 @@ function NextPlace({ status }: { status: PlaceStatus }): ReactNode {
     >
       <FactLine numberOfLines={2}>
         {formatDueReason(status)}
-        {place.hoursJson !== null && <HoursFact hoursJson={place.hoursJson} />}
+        {openState === 'open' && (
+          <Text variant="secondaryStrong" color="primary">
+            {t('map.open')}
+          </Text>
+        )}
+        {openState === 'closed' && t('hours.closed')}
         {distance && <DistanceFact distance={distance} />}
       </FactLine>
     </PlaceLink>

@@ -39,7 +39,6 @@ export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
   const frame = useSafeAreaFrame();
   const focus = useMapFocus();
   const [cardInset, setCardInset] = useState(0);
-  const [panelInset, setPanelInset] = useState(0);
 
   const mapRef = useRef<MapViewHandle>(null);
   const { initialCamera, saveCamera, showPosition } = useMapCamera(mapRef, fitPlaceIds);
@@ -88,7 +87,7 @@ export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
         <MapView
           ref={mapRef}
           initialCamera={initialCamera}
-          bottomInset={focus?.sheetHeight ?? (isSearching ? panelInset : cardInset)}
+          bottomInset={focus?.sheetHeight ?? (isSearching ? search.layout.panelHeight : cardInset)}
           onCameraChange={saveCamera}
           onUnavailable={() => showToast({ message: t('map.unavailable') })}
           {...pins}
@@ -113,7 +112,6 @@ export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
             onPlacePress={(placeId) => sheets.openPlaces([placeId])}
             onAddByName={sheets.addPlaceAtCenter}
             onClose={() => navigation.setParams({ searchText: undefined })}
-            onBottomInsetChange={setPanelInset}
           />
         )}
       </MapLayer>

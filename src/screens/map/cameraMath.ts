@@ -1,5 +1,10 @@
 import type { Camera, Coordinates } from '../../domain/geo';
-import { getScreenOffset, MIN_ZOOM } from '../../map/projection';
+import {
+  getCoordinatesAtOffset,
+  getScreenOffset,
+  MIN_ZOOM,
+  type ViewSize,
+} from '../../map/projection';
 
 export const STREET_ZOOM = 15;
 
@@ -10,8 +15,8 @@ const WORLD_VIEW_LATITUDE = 15;
 const MINUTES_PER_LONGITUDE_DEGREE = 4;
 const MAX_LONGITUDE = 180;
 
-/** The side of a square that the controls leave free on the smallest phone, in points. */
-const FIT_SIZE = 190;
+/** The area that the controls leave free on the smallest phone, in points. */
+const FIT_SIZE = { width: 240, height: 190 };
 const CITY_RADIUS_DEGREES = 0.3;
 
 const MIN_PAN_POINTS = 32;
@@ -31,6 +36,25 @@ export function getTimeZoneCamera(utcOffsetMinutes: number): Camera {
   return { lat: WORLD_VIEW_LATITUDE, lng, zoom: MIN_ZOOM };
 }
 
+/** Returns the closest camera, up to `maxZoom`, that shows every position within `size`. */
+export function getEnclosingCamera(
+  positions: readonly Coordinates[],
+  size: ViewSize,
+  maxZoom: number,
+): Camera {
+  // Offsets from one of the positions stay continuous across the antimeridian.
+  const origin = { lat: 0, lng: positions[0]?.lng ?? 0, zoom: 0 };
+  const offsets = positions.map((position) => getScreenOffset(origin, position));
+  const [left, right] = getRange(offsets.map(({ x }) => x));
+  const [top, bottom] = getRange(offsets.map(({ y }) => y));
+  const scale = Math.min(size.width / (right - left), size.height / (bottom - top));
+
+  return {
+    ...getCoordinatesAtOffset(origin, { x: (left + right) / 2, y: (top + bottom) / 2 }),
+    zoom: Math.min(Math.log2(scale), maxZoom),
+  };
+}
+
 /** Fits the city of the median position, so that a few places abroad do not zoom out to the world. */
 export function getFittingCamera(positions: readonly Coordinates[]): Camera | null {
   const sortedPositions = [...positions].sort((first, second) => first.lng - second.lng);
@@ -43,15 +67,8 @@ export function getFittingCamera(positions: readonly Coordinates[]): Camera | nu
   const cityPositions = positions.filter(
     ({ lat, lng }) => Math.hypot(lat - median.lat, lng - median.lng) <= CITY_RADIUS_DEGREES,
   );
-  const [south, north] = getRange(cityPositions.map(({ lat }) => lat));
-  const [west, east] = getRange(cityPositions.map(({ lng }) => lng));
-  const sizeAtZoomZero = getScreenOffset(
-    { lat: north, lng: west, zoom: 0 },
-    { lat: south, lng: east },
-  );
-  const zoom = Math.log2(FIT_SIZE / Math.max(sizeAtZoomZero.x, sizeAtZoomZero.y));
 
-  return { lat: (south + north) / 2, lng: (west + east) / 2, zoom: Math.min(zoom, STREET_ZOOM) };
+  return getEnclosingCamera(cityPositions, FIT_SIZE, STREET_ZOOM);
 }
 
 /** Ignores a change that is too small to show another area. */

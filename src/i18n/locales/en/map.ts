@@ -3,6 +3,7 @@ export const map = {
   locate: 'Go to my location',
   addPlace: 'Add a place',
   unavailable: 'Map unavailable',
+  open: 'Open',
   goNext: 'Go next',
   nothingDue: 'Nothing due · next up',
   legend: {

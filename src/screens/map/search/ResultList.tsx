@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { useLocationFix } from '../../../contexts/LocationContext';
 import { getDistanceMeters, type Coordinates } from '../../../domain/geo';
 import { ResultRow } from './ResultRow';
-import { MAX_RESULT_COUNT } from './searchVisibleArea';
+import { MAX_RESULT_COUNT } from './searchMap';
 import type { SearchResult } from './usePlaceSearch';
 
 function DistanceSource(): ReactNode {

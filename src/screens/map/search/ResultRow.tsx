@@ -47,11 +47,11 @@ export function ResultRow({ result, center, onPress }: ResultRowProps): ReactNod
         <Text variant="name" numberOfLines={2}>
           {result.name}
         </Text>
-        <FactLine numberOfLines={2}>
+        <FactLine>
           <DistanceFact distance={distance} />
           <HoursFact hoursJson={result.hoursJson} />
-          {result.address}
         </FactLine>
+        {result.address ? <FactLine numberOfLines={1}>{result.address}</FactLine> : null}
       </View>
       {savedStatus ? (
         <Tag label={t('search.saved')} />

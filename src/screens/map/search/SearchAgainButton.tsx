@@ -10,10 +10,10 @@ import type { PlaceSearch } from './usePlaceSearch';
 /** Appears once the map has left the view that was searched. */
 export function SearchAgainButton({ search }: { search: PlaceSearch }): ReactNode {
   const { t } = useTranslation();
-  const { camera, repeatSearch } = search;
+  const { outcome, repeatSearch } = search;
   const lastCamera = useAppState(({ settings }) => settings.lastCamera);
 
-  if (!camera || !lastCamera || !hasCameraMoved(camera, lastCamera)) {
+  if (!outcome || !lastCamera || !hasCameraMoved(outcome.camera, lastCamera)) {
     return null;
   }
 

@@ -1,48 +1,34 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaceCategory } from '../../../api/generated';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { SheetBackground, SheetHandle } from '../../../components/SheetParts';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { spacing } from '../../../styles/tokens';
+import { ResumeImportChip } from '../../import-export/ResumeImportChip';
 import { MapControls } from '../MapControls';
 import { CATEGORIES, CATEGORY_ICONS } from './categories';
 import { SearchAgainButton } from './SearchAgainButton';
 import { SearchField } from './SearchField';
 import { SearchResults, type SearchResultsProps } from './SearchResults';
 
-const COLLAPSED_HEIGHT = 76;
 const SNAP_INDEX = { half: 1, expanded: 2 };
-
-/** Under one half, so that the center of the searched area stays visible. */
-const HALF_HEIGHT_SHARE = 0.44;
 
 interface SearchModeProps extends SearchResultsProps {
   initialText: string;
   onClose: () => void;
-  onBottomInsetChange: (bottomInset: number) => void;
 }
 
-export function SearchMode({
-  initialText,
-  onClose,
-  onBottomInsetChange,
-  ...resultsProps
-}: SearchModeProps): ReactNode {
+export function SearchMode({ initialText, onClose, ...resultsProps }: SearchModeProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
   const panelRef = useRef<BottomSheet>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const { criteria, setCriteria } = resultsProps.search;
-
-  const halfHeight = Math.round(frame.height * HALF_HEIGHT_SHARE);
-  const collapsedHeight = COLLAPSED_HEIGHT + insets.bottom;
+  const { criteria, setCriteria, layout } = resultsProps.search;
 
   const searchByName = useCallback(
     (text: string) => setCriteria((current) => ({ ...current, text })),
@@ -79,7 +65,7 @@ export function SearchMode({
           <>
             <View
               style={styles.criteria}
-              onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+              onLayout={({ nativeEvent }) => layout.setHeaderHeight(nativeEvent.layout.height)}
             >
               <SearchField
                 initialText={initialText}
@@ -88,6 +74,7 @@ export function SearchMode({
                 onClose={onClose}
               />
               <ChipRow>
+                <ResumeImportChip />
                 {CATEGORIES.map((category) => (
                   <Chip
                     key={category}
@@ -110,15 +97,13 @@ export function SearchMode({
         accessibilityRole="none"
         accessibilityLabel={null}
         index={SNAP_INDEX.half}
-        snapPoints={[collapsedHeight, halfHeight, '100%']}
+        snapPoints={[layout.collapsedHeight, layout.halfHeight, '100%']}
         enableDynamicSizing={false}
         enableBlurKeyboardOnGesture
-        topInset={insets.top + headerHeight + spacing.md}
+        topInset={layout.headerBottom}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onChange={(index) =>
-          onBottomInsetChange(index < SNAP_INDEX.half ? collapsedHeight : halfHeight)
-        }
+        onChange={(index) => layout.setIsCollapsed(index < SNAP_INDEX.half)}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <View style={[styles.results, { paddingBottom: insets.bottom }]}>

@@ -12,7 +12,7 @@ import { spacing } from '../../../styles/tokens';
 import { ResultList } from './ResultList';
 import { ROW_ICON_SIZE } from './ResultRow';
 import { SearchMessage } from './SearchMessage';
-import { hasCriteria } from './searchVisibleArea';
+import { hasCriteria } from './searchMap';
 import type { PlaceSearch, SearchResult } from './usePlaceSearch';
 
 const MAX_OWN_PLACE_COUNT = 3;
@@ -60,7 +60,7 @@ function OwnPlaces({ search, onPlacePress }: SearchResultsProps): ReactNode {
 
 function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
-  const { state, criteria, results, camera, repeatSearch } = search;
+  const { state, criteria, results, outcome, repeatSearch } = search;
 
   if (state === 'loading') {
     return (
@@ -86,12 +86,12 @@ function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps)
     );
   }
 
-  if (camera && results.length > 0) {
+  if (outcome && results.length > 0) {
     return (
       <ResultList
         results={results}
         category={criteria.category}
-        center={camera}
+        center={outcome.area.center}
         onResultPress={onResultPress}
       />
     );

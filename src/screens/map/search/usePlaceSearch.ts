@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useEffect, useMemo, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { ApiError } from '../../../api/ApiError';
 import { useApiClient, useIsConnected } from '../../../contexts/ApiContext';
@@ -9,10 +9,12 @@ import type { MapRef } from '../useMapCamera';
 import { useResetOnChange } from '../useResetOnChange';
 import {
   hasCriteria,
-  searchVisibleArea,
+  searchMap,
   type FoundPlace,
   type SearchCriteria,
-} from './searchVisibleArea';
+  type SearchOutcome,
+} from './searchMap';
+import { useSearchLayout, type SearchLayout } from './useSearchLayout';
 
 export type SearchState = 'idle' | 'loading' | 'loaded' | 'unavailable' | 'areaTooLarge';
 
@@ -25,8 +27,9 @@ export interface PlaceSearch {
   setCriteria: Dispatch<SetStateAction<SearchCriteria>>;
   state: SearchState;
   results: SearchResult[];
-  /** The view that `results` were found in. */
-  camera: Camera | undefined;
+  /** Defined in the `loaded` state. */
+  outcome: SearchOutcome | undefined;
+  layout: SearchLayout;
   repeatSearch: () => void;
 }
 
@@ -55,28 +58,43 @@ export function usePlaceSearch(mapRef: MapRef, initialText: string | undefined):
   const isConnected = useIsConnected();
   const initialCriteria = { text: initialText ?? '', category: null };
   const [criteria, setCriteria] = useState<SearchCriteria>(initialCriteria);
+  const layout = useSearchLayout();
+  const lastOutcome = useRef<SearchOutcome | null>(null);
 
   useResetOnChange(initialText, () => setCriteria(initialCriteria));
+  useEffect(() => {
+    lastOutcome.current = null;
+  }, [initialText]);
 
   // The bounds are not in the key, since panning must not search. So no result may be cached.
   const query = useQuery({
     queryKey: ['placeSearch', criteria],
-    queryFn: ({ signal }) => searchVisibleArea(mapRef, criteria, { client, signal }),
+    queryFn: async ({ signal }) => {
+      const options = {
+        viewport: layout.viewport,
+        previousOutcome: lastOutcome.current,
+        client,
+        signal,
+      };
+      lastOutcome.current = await searchMap(mapRef.current, criteria, options);
+
+      return lastOutcome.current;
+    },
     enabled: isConnected && hasCriteria(criteria),
     staleTime: Infinity,
     gcTime: 0,
   });
 
   const state = getSearchState(query, isConnected);
-  const response = state === 'loaded' ? query.data : undefined;
+  const outcome = state === 'loaded' ? query.data : undefined;
   const placeIndex = usePlaceIndex(initialText !== undefined);
   const results = useMemo(
     () =>
-      (response?.places ?? []).map((place) => ({
+      (outcome?.places ?? []).map((place) => ({
         ...place,
         savedPlaceId: placeIndex.findMatch(place)?.id,
       })),
-    [response, placeIndex],
+    [outcome, placeIndex],
   );
 
   return {
@@ -84,7 +102,8 @@ export function usePlaceSearch(mapRef: MapRef, initialText: string | undefined):
     setCriteria,
     state,
     results,
-    camera: response?.camera,
+    outcome,
+    layout,
     repeatSearch: () => void query.refetch(),
   };
 }
