@@ -1,4 +1,4 @@
-import type { AppOptions } from '../src/app.module.js';
+import type { Verifiers } from '../src/app.module.js';
 import { type IdentityProvider, InvalidIdentityException } from '../src/auth/identity-provider.js';
 import { DAY_MS, hasPlanAccess } from '../src/subscription/plan.js';
 import {
@@ -63,7 +63,7 @@ const receiptVerifier: ReceiptVerifier = {
 };
 
 /** Accepts the identity token `dev:<subject>` and the receipt `dev:<plan name>`. */
-export const STAND_IN_VERIFIERS: Omit<AppOptions, 'config'> = {
+export const STAND_IN_VERIFIERS: Verifiers = {
   identityProviders: { apple: identityProvider, google: identityProvider },
   receiptVerifiers: { apple: receiptVerifier, google: receiptVerifier },
 };

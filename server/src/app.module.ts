@@ -13,11 +13,14 @@ import type { ReceiptVerifiers } from './subscription/receipt-verifier.js';
 import { SubscriptionModule } from './subscription/subscription.module.js';
 import { SyncModule } from './sync/sync.module.js';
 
-/** Everything that differs between the production, development and test entry points. */
-export interface AppOptions {
-  config: AppConfig;
+export interface Verifiers {
   identityProviders: IdentityProviders;
   receiptVerifiers: ReceiptVerifiers;
+}
+
+/** Everything that differs between the production, development and test entry points. */
+export interface AppOptions extends Verifiers {
+  config: AppConfig;
 }
 
 @Module({})

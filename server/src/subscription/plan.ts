@@ -14,6 +14,11 @@ export function hasPlanAccess({ status, currentPeriodEnd }: Plan, now: Date): bo
   return status !== 'none' && currentPeriodEnd !== null && currentPeriodEnd > now;
 }
 
+/** For a store state without access. After a refund, the store's `endTime` can still be ahead. */
+export function createEndedPlan(status: Plan['status'], endTime: number): Plan {
+  return { status, currentPeriodEnd: new Date(Math.min(endTime, Date.now())) };
+}
+
 export function needsStoreCheck(subscription: SubscriptionRow, now: Date): boolean {
   if (now.getTime() - subscription.requestedAt.getTime() < MIN_REQUEST_INTERVAL_MS) {
     return false;
@@ -35,17 +40,11 @@ function getEndTime(plan: Plan): number {
   return plan.currentPeriodEnd?.getTime() ?? 0;
 }
 
-function applyOutageGrace(
-  { status, currentPeriodEnd, checkedAt }: SubscriptionRow,
-  now: Date,
-): Plan {
-  const isRenewalUnconfirmed =
-    status === 'active' &&
-    currentPeriodEnd !== null &&
-    currentPeriodEnd <= now &&
-    checkedAt < currentPeriodEnd;
+/** A plan that is still `active` after its period is one whose renewal the store has not reported. */
+function applyOutageGrace({ status, currentPeriodEnd }: Plan, now: Date): Plan {
+  if (status === 'active' && currentPeriodEnd !== null && currentPeriodEnd <= now) {
+    return { status, currentPeriodEnd: new Date(currentPeriodEnd.getTime() + OUTAGE_GRACE_MS) };
+  }
 
-  return isRenewalUnconfirmed
-    ? { status, currentPeriodEnd: new Date(currentPeriodEnd.getTime() + OUTAGE_GRACE_MS) }
-    : { status, currentPeriodEnd };
+  return { status, currentPeriodEnd };
 }

@@ -10,9 +10,9 @@ export type StoreName = SubscriptionRow['store'];
 export interface Purchase extends Plan {
   purchaseId: string;
   /** The user ID that the app attached. A purchase made outside the app has none. */
-  buyerId?: string;
+  buyerId?: string | null;
   /** An earlier purchase that this one replaces. */
-  replacedPurchaseId?: string;
+  replacedPurchaseId?: string | null;
   /** Present while the store waits to hear that the purchase was granted. */
   acknowledge?: () => Promise<void>;
 }

@@ -2,14 +2,14 @@ import supertest from 'supertest';
 
 import { getDevConfig } from '../../dev/dev-config.js';
 import { STAND_IN_VERIFIERS } from '../../dev/stand-in-verifiers.js';
-import { AppModule, type AppOptions } from '../../src/app.module.js';
+import { AppModule, type Verifiers } from '../../src/app.module.js';
 import { createApp } from '../../src/create-app.js';
 import { DATABASE, type Database } from '../../src/database/database.js';
 import { createTestDatabase } from './test-database.js';
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
-interface TestAppOptions extends Partial<Omit<AppOptions, 'config'>> {
+interface TestAppOptions extends Partial<Verifiers> {
   variables?: NodeJS.ProcessEnv;
 }
 
