@@ -1,3 +1,14 @@
+import { useInvitations } from './useInvitations';
+import { useOnForeground } from './useOnForeground';
+
 export function useInvitationCount(): number {
-  return 0;
+  const { data: invitations, isEnabled, refetch } = useInvitations();
+
+  useOnForeground(() => {
+    if (isEnabled) {
+      void refetch({ cancelRefetch: false });
+    }
+  });
+
+  return invitations?.length ?? 0;
 }

@@ -1,1 +1,118 @@
-export const sharing = {} as const;
+export const sharing = {
+  title: 'Sharing',
+  intro: {
+    signIn: {
+      title: 'Go out together',
+      message:
+        'Sign in and get the monthly plan to share a group with a partner, family or friends.',
+      action: 'Sign in',
+    },
+    signInAgain: {
+      title: 'Sign in to see your sharing',
+      message:
+        'Your shared groups are still on this phone. Sign in to see members and invitations.',
+      action: 'Sign in',
+    },
+    plan: {
+      title: 'Sharing needs the monthly plan',
+      message: 'Everyone in a shared group needs it. It also backs up and syncs your places.',
+      action: 'See the plan',
+    },
+    setup: {
+      title: 'Set up backup first',
+      message: 'Choose how this phone’s places join your account. Then you can share a group.',
+      action: 'Set up backup',
+    },
+  },
+  benefits: {
+    visits: { title: 'One map for all of you', subtitle: 'Anyone’s visit counts for the group' },
+    code: { title: 'Invite by user code', subtitle: 'No link ever opens a group' },
+    privacy: { title: 'You pick the group', subtitle: 'Your other groups stay private' },
+  },
+  offline: {
+    title: 'Sharing needs a connection',
+    message:
+      'Your groups are still on this phone. Invitations and members update when you’re back online.',
+  },
+  loadFailed: {
+    title: 'Sharing could not be loaded',
+    message: 'Your groups are still on this phone.',
+  },
+  inbox: {
+    title: 'Inbox',
+    emptyTitle: 'No invitations',
+    emptyMessage: 'To be invited, give someone your code {{userCode}}',
+    details_zero: 'From {{userCode}} · expires today',
+    details_one: 'From {{userCode}} · expires tomorrow',
+    details_other: 'From {{userCode}} · expires in {{count}} days',
+    accept: 'Accept',
+    acceptLabel: 'Accept {{name}}',
+    accepted: 'You joined “{{name}}”',
+    decline: 'Decline',
+    declineLabel: 'Decline {{name}}',
+    declined: 'Invitation declined',
+  },
+  groups: {
+    title: 'Your groups',
+    memberCount_one: 'Only you',
+    memberCount_other: '{{count, number}} members',
+    note: 'People join only by accepting an invitation. No link ever opens a group.',
+  },
+  members: {
+    youOwner: 'You · owner',
+    youMember: 'You · joined {{date}}',
+    owner: 'Owner',
+    member: 'Joined {{date}}',
+    invited_zero: 'Invited today',
+    invited_one: 'Invited yesterday',
+    invited_other: 'Invited {{count}} days ago',
+    unavailable: 'Members could not be loaded',
+    noLongerMember: 'You are no longer a member',
+  },
+  invite: {
+    field: 'User code',
+    action: 'Invite',
+    invalidCode: 'A user code has 8 characters: letters, and digits from 2 to 9',
+    sent: 'Invitation sent to {{userCode}}',
+    warningTitle: 'Share “{{name}}”?',
+    warningMessage:
+      'After accepting, {{userCode}} will see every place in this group, with its notes and all past and future visits. Members can also add and edit places.',
+    warningConfirm: 'Send invitation',
+  },
+  revoke: { action: 'Revoke', label: 'Revoke {{userCode}}', done: 'Invitation revoked' },
+  remove: {
+    action: 'Remove',
+    label: 'Remove {{userCode}}',
+    title: 'Remove {{userCode}}?',
+    message:
+      'They lose access to “{{name}}” and keep a private copy of the places they added or visited. What they added also stays in the group.',
+    done: '{{userCode}} was removed',
+  },
+  leave: {
+    action: 'Leave group',
+    title: 'Leave “{{name}}”?',
+    message: 'What you added stays in the group. To come back, you need a new invitation.',
+    copyTitle: 'Keep a private copy of',
+    copyAll: 'All its places',
+    copyOwn: 'Only places I added or visited',
+    copyHint: 'The copy has your own visits, and nobody else’s.',
+    confirm: 'Leave',
+    done: 'You left “{{name}}”',
+  },
+  errors: {
+    offline: 'That needs a connection. Check yours and try again.',
+    notSynced: 'This group could not be synced first. Check your connection and try again.',
+    unknown: 'That did not work. Try again in a moment.',
+    plan_required: 'You need the monthly plan for that',
+    invitee_needs_plan: 'That user needs the monthly plan',
+    owner_needs_plan: 'The group’s owner has to renew the monthly plan first',
+    cannot_invite_self: 'That is your own code',
+    already_member: 'That user is already a member',
+    already_invited: 'That user is already invited',
+    invitation_expired: 'That invitation has expired',
+    invitation_closed: 'That invitation was already answered or revoked',
+    invitation_not_found: 'That invitation no longer exists',
+    group_not_found: 'That group is no longer available',
+    member_not_found: 'That user has already left',
+  },
+} as const;
