@@ -30,6 +30,11 @@ export function isLapsed(planState: PlanState): planState is LapsedPlanState {
   return Object.values<PlanState>(LAPSED_STATES).includes(planState);
 }
 
+/** False while a store subscription exists, which a second purchase would duplicate. */
+export function canSubscribe(planState: PlanState): boolean {
+  return planState === 'none' || planState === 'checking' || planState === 'ended';
+}
+
 /** `checkedAt` is when the server was last asked, or 0. A period that has ended has usually renewed. */
 export function needsServerCheck(
   subscription: Subscription,

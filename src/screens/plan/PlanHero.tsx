@@ -14,6 +14,7 @@ import type { PlanState } from '../../domain/planState';
 import { usePlanSummary } from '../../hooks/usePlanSummary';
 import { STAR_PATH } from '../../styles/shapes';
 import { radius, spacing } from '../../styles/tokens';
+import { usePlanPrice } from './usePlanPrice';
 
 const STATUS_ICONS: Partial<Record<PlanState, IconName>> = {
   active: 'checkmark-circle',
@@ -53,6 +54,7 @@ export function PlanHero(): ReactNode {
   const { t } = useTranslation();
   const { state } = usePlan();
   const summary = usePlanSummary();
+  const { data: price } = usePlanPrice();
   const hasPeriod = state !== 'none' && state !== 'checking';
 
   return (
@@ -66,11 +68,14 @@ export function PlanHero(): ReactNode {
           {hasPeriod ? summary : t('plan.tagline')}
         </Text>
       </View>
-      <Tag
-        label={t(`plan.status.${state}`)}
-        icon={STATUS_ICONS[state]}
-        tone={state === 'active' ? 'plan' : 'heroTonal'}
-      />
+      <View style={styles.tags}>
+        <Tag
+          label={t(`plan.status.${state}`)}
+          icon={STATUS_ICONS[state]}
+          tone={state === 'active' ? 'plan' : 'heroTonal'}
+        />
+        {price ? <Tag label={t('plan.price', { price })} tone="heroTonal" /> : null}
+      </View>
     </HeroCard>
   );
 }
@@ -79,5 +84,6 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   card: { gap: spacing.sm, paddingVertical: 20 },
   disc: { position: 'absolute', width: 60, height: 60, borderRadius: radius.pill },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   summary: { marginVertical: spacing.xxs },
 });

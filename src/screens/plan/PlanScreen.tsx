@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconNote } from '../../components/IconNote';
 import { Screen } from '../../components/Screen';
+import { useSignedInAccount } from '../../hooks/useSignedInAccount';
 import { spacing } from '../../styles/tokens';
 import { SyncSetupCard } from '../account/SyncSetupCard';
-import { PlanActions } from './PlanActions';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanFooter } from './PlanFooter';
 import { PlanHero } from './PlanHero';
+import { SignedInActions } from './SignedInActions';
+import { SignedOutActions } from './SignedOutActions';
 
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation();
+  const account = useSignedInAccount();
 
   return (
     <Screen title={t('plan.title')}>
@@ -22,7 +25,7 @@ export function PlanScreen(): ReactNode {
       <IconNote icon="heart-outline" text={t('plan.freeNote')} />
 
       <View style={styles.actions}>
-        <PlanActions />
+        {account ? <SignedInActions userId={account.userId} /> : <SignedOutActions />}
         <PlanFooter />
       </View>
     </Screen>

@@ -33,14 +33,17 @@ function getErrorNotice(actionName: ActionName, error: Error): PlanNoticeName {
 export function usePurchase(userId: string): PurchaseControls {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { resumedOutcome } = usePlan();
+  const { state, resumedOutcome } = usePlan();
   const dependencies = useAccountDependencies();
 
   const mutation = useMutation({
     mutationFn: (actionName: ActionName) => ACTIONS[actionName](dependencies, userId),
-    onSuccess(outcome) {
+    onSuccess(outcome, actionName) {
       if (outcome === 'subscribed') {
-        showToast({ message: t('plan.subscribed'), isCelebration: true });
+        showToast({
+          message: t(`plan.done.${actionName}`),
+          isCelebration: actionName === 'purchase',
+        });
       }
     },
   });
@@ -58,9 +61,13 @@ export function usePurchase(userId: string): PurchaseControls {
     }
   }
 
+  const notice = getNotice();
+  // A purchase that was pending or unverified can complete while its notice is shown.
+  const isNoticeObsolete = state === 'active' && (notice === 'pending' || notice === 'unverified');
+
   return {
     runAction: mutation.mutate,
     runningAction: mutation.isPending ? mutation.variables : null,
-    notice: getNotice(),
+    notice: isNoticeObsolete ? null : notice,
   };
 }

@@ -33,7 +33,6 @@ export const plan = {
   },
   freeNote: 'The map, lists and unlimited places are free, with no account and no ads.',
   signIn: 'Sign in to subscribe',
-  signInWithPrice: 'Sign in to subscribe · {{price}} a month',
   signInToUse: 'Sign in to use your plan',
   subscribe: 'Subscribe · {{price}} a month',
   loadingPrice: 'Getting the price',
@@ -44,7 +43,7 @@ export const plan = {
   renewalNote: 'Renews monthly until you cancel in {{store}}.',
   canceledNote: 'It will not renew. Turn it back on in {{store}}.',
   privacy: 'Privacy',
-  subscribed: 'Your plan is active',
+  done: { purchase: 'Your plan is active', restore: 'Purchase restored' },
   notices: {
     pending: {
       title: 'Your purchase is pending',
@@ -56,7 +55,7 @@ export const plan = {
       message: 'Verdue checks it again when you next open the app. You will not be charged twice.',
     },
     none: {
-      title: 'No active plan found',
+      title: 'No purchase to restore',
       message: 'Check that this phone uses the store account that you subscribed with.',
     },
     otherAccount: {

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+import { openSettingsRow, signIn, subscribe } from './support/account';
+import { expect, test } from './support/fixtures';
+import { openScenario, openTab, pressButton } from './support/preview';
+
+test('a lapsed plan shows a banner, keeps local data editable and does not sync', async ({
+  page,
+}) => {
+  const requestPaths: string[] = [];
+  page.on('request', (request) => requestPaths.push(new URL(request.url()).pathname));
+  const banner = page.getByRole('button', { name: /Your plan has ended/ });
+  await openScenario(page, 'plan-lapsed');
+  await expect(banner).toBeVisible();
+
+  await openTab(page, 'Lists');
+  await pressButton(page, 'Visited today: Horno Sur');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+
+  // With a plan, a launch would push the visit at once.
+  await openScenario(page, 'plan-lapsed');
+  await expect(banner).toBeVisible();
+  expect(requestPaths).toContain('/subscription');
+  expect(requestPaths).not.toContain('/sync');
+});
+
+test('a second phone gets the user code and the plan of the account', async ({
+  page,
+  openDevice,
+}) => {
+  const subject = randomUUID();
+  await openScenario(page, 'fresh');
+  const userCode = await signIn(page, subject);
+  await subscribe(page);
+
+  const secondPhone = await openDevice();
+  await openScenario(secondPhone, 'fresh');
+
+  expect(await signIn(secondPhone, subject)).toBe(userCode);
+  await expect(secondPhone.getByRole('button', { name: /^Plan Renews on/ })).toBeVisible();
+});
+
+test('deleting the account keeps the places on the phone', async ({ page }) => {
+  await openScenario(page, 'subscribed');
+  await openSettingsRow(page, 'Account');
+  await expect(page.getByText('Up to date')).toBeVisible();
+
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete for good');
+  await expect(page.getByText(/^Account deleted/)).toBeVisible();
+
+  await openScenario(page, 'subscribed');
+  await openTab(page, 'Lists');
+  await expect(page.getByRole('button', { name: 'Visited today: Horno Sur' })).toBeVisible();
+});
