@@ -12,6 +12,7 @@ import { PlaceChooserScreen } from '../screens/place-chooser/PlaceChooserScreen'
 import { PlaceFormScreen } from '../screens/place-form/PlaceFormScreen';
 import { PlaceSheetScreen } from '../screens/place-sheet/PlaceSheetScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
+import { TermsScreen } from '../screens/plan/TermsScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { SharingScreen } from '../screens/sharing/SharingScreen';
 import { createNavigationTheme } from '../styles/libraryThemes';
@@ -33,6 +34,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Sharing" component={SharingScreen} />
         {/* History opens from a sheet, and on iOS only a modal can cover a modal. */}
         <Stack.Screen

@@ -22,6 +22,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   Account: undefined;
   Plan: undefined;
+  Terms: undefined;
   /** `groupId` selects the group that starts expanded. */
   Sharing: { groupId?: string } | undefined;
 };

@@ -9,6 +9,7 @@ const EXPECTED_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
+  /could not find scrollable ref/,
   /BackHandler is not supported on web/,
 ];
 

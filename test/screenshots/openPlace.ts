@@ -8,5 +8,5 @@ export async function openListedPlace(page: Page, scenario: string, placeName: s
   await openTab(page, 'Lists');
   await pressButton(page, 'Search your places');
   await page.getByRole('textbox', { name: 'Search your places' }).fill(placeName);
-  await pressButton(page, new RegExp(`^(Never visited|Last visit).* ${placeName}`));
+  await page.getByRole('button', { name: placeName }).first().click();
 }

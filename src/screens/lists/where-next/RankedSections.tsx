@@ -6,6 +6,7 @@ import { LapsedPlanBanner } from '../../../components/LapsedPlanBanner';
 import { PlaceRow } from '../../../components/PlaceRow';
 import type { PlaceStatus } from '../../../domain/placeStatus';
 import { groupByDueState } from '../../../domain/ranking';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { spacing } from '../../../styles/tokens';
 import { useAnimatedVisit } from '../useAnimatedVisit';
 import { buildListItems, type ListItem, type SectionModes } from './listItems';
@@ -30,6 +31,7 @@ interface RankedSectionsProps {
 export function RankedSections({ statuses, isSearching }: RankedSectionsProps): ReactNode {
   const [modes, setModes] = useState(isSearching ? ALL_EXPANDED : {});
   const { listRef, recordVisit } = useAnimatedVisit<ListItem>();
+  const pullToRefresh = usePullToRefresh();
   const topPick = useTopPick(isSearching ? [] : statuses);
   const pickedStatus = topPick?.status;
 
@@ -92,6 +94,7 @@ export function RankedSections({ statuses, isSearching }: RankedSectionsProps): 
         </View>
       }
       onScrollBeginDrag={Keyboard.dismiss}
+      {...pullToRefresh}
     />
   );
 }
