@@ -12,7 +12,12 @@ export async function deleteAccount({
   await requestAccountDeletion({ client });
 
   endSession(store);
-  await detachFromAccount(store);
-  resetSession(store);
-  await tokenStorage.deleteToken();
+
+  try {
+    // Reads the deleted account from the session, so it runs before the reset.
+    await detachFromAccount(store);
+  } finally {
+    resetSession(store);
+    await tokenStorage.deleteToken();
+  }
 }

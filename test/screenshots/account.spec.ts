@@ -31,7 +31,7 @@ const ACCOUNT_STATES: ScreenState[] = [
 ];
 
 const PLAN_STATES: ScreenState[] = [
-  { name: 'signed-out', scenario: 'fresh', expectedText: 'Sign in to subscribe ·' },
+  { name: 'signed-out', scenario: 'fresh', expectedText: '$1.99 a month' },
   { name: 'none', scenario: 'signed-in', expectedText: SUBSCRIBE },
   {
     name: 'purchasing',

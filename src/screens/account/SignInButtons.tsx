@@ -57,6 +57,7 @@ export function SignInButtons(): ReactNode {
         {isPending && (
           <View
             accessible
+            tabIndex={0}
             role="progressbar"
             aria-label={t('account.signIn.inProgress')}
             style={[StyleSheet.absoluteFill, styles.progress]}
