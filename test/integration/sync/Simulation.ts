@@ -1,0 +1,63 @@
+import type { ApiUser } from '../../../dev/ApiUser';
+import type { Place } from '../../../src/domain/records';
+import type { ApiConnection } from '../../../src/services/Services';
+import { setUpSharedGroup } from '../../support/setUpSharedGroup';
+import { syncInOrder, type SyncDevice } from '../../support/SyncDevice';
+
+export interface Actor {
+  device: SyncDevice;
+  user: ApiUser;
+  otherUser: ApiUser;
+}
+
+interface RecordedVisit {
+  userCode: string;
+  lat: number;
+}
+
+/**
+ * Two users on three devices, and a log of what they meant to do. A private copy has a new ID, so
+ * a place is identified by its unique latitude, and a visit by its unique date.
+ */
+export class Simulation {
+  readonly expectedVisitsByDate = new Map<string, RecordedVisit>();
+  readonly deletedLatitudes = new Set<number>();
+  private readonly placements = new Set<string>();
+  private lastSerialNumber = 0;
+
+  private constructor(readonly actors: Actor[]) {}
+
+  /** Each user starts with a private group, and with one group shared with the other. */
+  static async create(connection: ApiConnection) {
+    const { owner, member, ownerUser, memberUser, place, installOwnerDevice } =
+      await setUpSharedGroup(connection);
+    const group = member.addGroup('Dinner');
+    const secondPlace = member.addPlace('Horno Sur', { groupId: group.id, lat: 0 });
+    await member.sync();
+    await memberUser.addMember(group.id, ownerUser);
+    await syncInOrder(owner, member);
+
+    const simulation = new Simulation([
+      { device: owner, user: ownerUser, otherUser: memberUser },
+      { device: await installOwnerDevice(), user: ownerUser, otherUser: memberUser },
+      { device: member, user: memberUser, otherUser: ownerUser },
+    ]);
+    simulation.recordPlacement(place);
+    simulation.recordPlacement(secondPlace);
+
+    return simulation;
+  }
+
+  getSerialNumber() {
+    return ++this.lastSerialNumber;
+  }
+
+  /** Logs that a user chose this group for this place. */
+  recordPlacement({ lat, groupId }: Pick<Place, 'lat' | 'groupId'>) {
+    this.placements.add(`${lat}:${groupId}`);
+  }
+
+  hasPlacement({ lat, groupId }: Pick<Place, 'lat' | 'groupId'>) {
+    return this.placements.has(`${lat}:${groupId}`);
+  }
+}
