@@ -48,9 +48,16 @@ export const PlaceRow = memo(function PlaceRow({
         >
           <DueBadge status={status} />
           <View style={styles.texts}>
-            <Text variant="name" numberOfLines={2}>
-              {place.name}
-            </Text>
+            <View style={styles.nameLine}>
+              <Text variant="name" numberOfLines={2} style={styles.texts}>
+                {place.name}
+              </Text>
+              {emphasis === 'distance' && distance && (
+                <Text variant="bodyStrong" color={distance.isStale ? 'textMuted' : 'text'}>
+                  {distance.label}
+                </Text>
+              )}
+            </View>
             {emphasis === 'dueReason' && (
               <FactLine>
                 {formatDueReason(status)}
@@ -61,11 +68,6 @@ export const PlaceRow = memo(function PlaceRow({
               <HoursFact hoursJson={place.hoursJson} />
             </GroupFactLine>
           </View>
-          {emphasis === 'distance' && distance && (
-            <Text variant="bodyStrong" color={distance.isStale ? 'textMuted' : 'text'}>
-              {distance.label}
-            </Text>
-          )}
         </Touchable>
         {!isReadOnly && (
           <IconButton
@@ -90,4 +92,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  nameLine: { flexDirection: 'row', gap: spacing.sm },
 });
