@@ -1,7 +1,7 @@
 import {
+  getMinuteOfDay,
   getWeekdayIndex,
   MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
   parseWeeklyHours,
   WEEKDAYS,
   type TimeRange,
@@ -73,7 +73,7 @@ export function getOpenStatus(hoursJson: string | null, now: Date): OpenStatus {
     return { state: 'unknown' };
   }
 
-  const currentMinute = now.getHours() * MINUTES_PER_HOUR + now.getMinutes();
+  const currentMinute = getMinuteOfDay(now);
   const ranges = mergeRanges(listRanges(weeklyHours, getWeekdayIndex(now)));
   const range = ranges.find(({ end }) => end > currentMinute);
 

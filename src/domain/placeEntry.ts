@@ -2,30 +2,41 @@
 import { z } from 'zod';
 
 import { getDayNumber } from './calendarDate';
-import { isLive, placeSchema, visitSchema, type Place, type Visit } from './records';
-
-const visitFields = visitSchema.shape;
+import { isLive, placeSchema, type Place, type Visit } from './records';
 
 // Visits outnumber places many times over. As tuples they take half the storage and load time.
-const visitRowSchema = z.tuple([
-  visitFields.id,
-  visitFields.date,
-  visitFields.createdBy,
-  visitFields.createdAt,
-  visitFields.updatedAt,
-  visitFields.deletedAt,
-  visitFields.isPending,
-]);
+type VisitRow = [
+  id: string,
+  date: string,
+  createdBy: string,
+  createdAt: number,
+  updatedAt: number,
+  deletedAt: number | null,
+  isPending: boolean,
+];
+
+/** A zod tuple would copy every row, which took a third of a cold start. */
+function isVisitRow(row: unknown): boolean {
+  return (
+    Array.isArray(row) &&
+    typeof row[0] === 'string' &&
+    typeof row[1] === 'string' &&
+    typeof row[2] === 'string' &&
+    typeof row[3] === 'number' &&
+    typeof row[4] === 'number' &&
+    (row[5] === null || typeof row[5] === 'number') &&
+    typeof row[6] === 'boolean'
+  );
+}
 
 export const placeEntrySchema = z.object({
   place: placeSchema,
-  visitRows: z.array(visitRowSchema),
+  visitRows: z.custom<VisitRow[]>((rows) => Array.isArray(rows) && rows.every(isVisitRow)),
   /** The day number of the latest live visit, so that ranking reads no visits. */
   lastVisitDay: z.number().nullable(),
   pendingVisitCount: z.number(),
 });
 
-type VisitRow = z.infer<typeof visitRowSchema>;
 export type PlaceEntry = z.infer<typeof placeEntrySchema>;
 
 function encodeVisit(visit: Visit): VisitRow {

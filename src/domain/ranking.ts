@@ -18,6 +18,29 @@ export function sortByDueRatio(statuses: readonly PlaceStatus[]): PlaceStatus[] 
   return [...statuses].sort(compareByDueRatio);
 }
 
+/** Adds `statuses` to the sorted `ranking` in one pass, without sorting it again. */
+export function mergeIntoRanking(
+  ranking: readonly PlaceStatus[],
+  statuses: readonly PlaceStatus[],
+): PlaceStatus[] {
+  const additions = sortByDueRatio(statuses);
+  const mergedRanking: PlaceStatus[] = [];
+  let additionIndex = 0;
+  let addition = additions[additionIndex];
+
+  for (const status of ranking) {
+    while (addition && compareByDueRatio(addition, status) < 0) {
+      mergedRanking.push(addition);
+      additionIndex += 1;
+      addition = additions[additionIndex];
+    }
+
+    mergedRanking.push(status);
+  }
+
+  return mergedRanking.concat(additions.slice(additionIndex));
+}
+
 export function groupByDueState(statuses: readonly PlaceStatus[]): Record<DueState, PlaceStatus[]> {
   const statusesByState: Record<DueState, PlaceStatus[]> = {
     neverVisited: [],

@@ -2,17 +2,22 @@
 import { getDayNumber } from '../domain/calendarDate';
 import type { PlaceEntry } from '../domain/placeEntry';
 import { getPlaceStatus, type PlaceStatus } from '../domain/placeStatus';
-import { sortByDueRatio } from '../domain/ranking';
+import { mergeIntoRanking } from '../domain/ranking';
 import { isLive } from '../domain/records';
 import type { PersistedState } from './appState';
 
 type Groups = PersistedState['groups'];
 
+interface RankedEntries {
+  entries: PersistedState['entries'];
+  today: string;
+  ranking: PlaceStatus[];
+}
+
 const statusCache = new WeakMap<PlaceEntry, { todayNumber: number; status: PlaceStatus }>();
-const rankingCache = new WeakMap<
-  PersistedState['entries'],
-  { groups: Groups; today: string; ranking: PlaceStatus[] }
->();
+
+/** Keyed by the groups, which a visit leaves unchanged, so that the ranking before it is found. */
+const rankingCache = new WeakMap<Groups, RankedEntries>();
 
 /** Returns undefined for a deleted place, and for one whose group has not synced yet. */
 function getVisibleStatus(
@@ -48,23 +53,37 @@ export function selectPlaceStatus(
   return entry && getVisibleStatus(entry, state.groups, getDayNumber(today));
 }
 
-/** Returns every visible place, the most due first. */
-export function selectRankedPlaces(
+/** Ranks only the entries that differ from those of `previous`. */
+function updateRanking(
+  previous: RankedEntries,
   { entries, groups }: PersistedState,
-  today: string,
 ): PlaceStatus[] {
-  const cached = rankingCache.get(entries);
+  const todayNumber = getDayNumber(previous.today);
+  const changedEntries = [...entries.values()].filter(
+    (entry) => previous.entries.get(entry.place.id) !== entry,
+  );
+  const changedStatuses = changedEntries
+    .map((entry) => getVisibleStatus(entry, groups, todayNumber))
+    .filter((status) => status !== undefined);
+  const unchangedRanking = previous.ranking.filter(
+    ({ place }) => previous.entries.get(place.id) === entries.get(place.id),
+  );
 
-  if (cached?.groups === groups && cached.today === today) {
-    return cached.ranking;
+  return mergeIntoRanking(unchangedRanking, changedStatuses);
+}
+
+/** Returns every visible place, the most due first. */
+export function selectRankedPlaces(state: PersistedState, today: string): PlaceStatus[] {
+  const { entries, groups } = state;
+  const cached = rankingCache.get(groups);
+  const previous = cached?.today === today ? cached : { entries: new Map(), today, ranking: [] };
+
+  if (previous.entries === entries) {
+    return previous.ranking;
   }
 
-  const todayNumber = getDayNumber(today);
-  const statuses = Array.from(entries.values(), (entry) =>
-    getVisibleStatus(entry, groups, todayNumber),
-  );
-  const ranking = sortByDueRatio(statuses.filter((status) => status !== undefined));
-  rankingCache.set(entries, { groups, today, ranking });
+  const ranking = updateRanking(previous, state);
+  rankingCache.set(groups, { entries, today, ranking });
 
   return ranking;
 }
