@@ -16,7 +16,7 @@ export const sync = {
     choiceWaiting: 'It starts once you choose above',
     off: 'It comes with the monthly plan',
     offline: 'Syncs when you’re back online',
-    failed: 'Could not sync. Retrying soon.',
+    failed: 'Could not sync',
     upload: 'Backed up {{recordCount, number}} of {{totalCount, number}}',
     download: 'Received {{recordCount, number}} items',
   },
@@ -50,11 +50,11 @@ export const sync = {
     removeDescription: 'This phone then shows only what this account has.',
     confirmTitle: 'Remove them from this phone?',
     confirmSynced:
-      'You can get them back by signing in to the other account, if it still exists and has the monthly plan.',
+      'You can get them back from the other account, if it still exists and has the monthly plan.',
     confirmUnsynced_one:
-      '{{count, number}} change was never backed up and will be lost. The rest stays in the other account, if it still exists.',
+      '{{count, number}} change was never backed up and will be lost. You can get the rest back from the other account, if it still exists and has the monthly plan.',
     confirmUnsynced_other:
-      '{{count, number}} changes were never backed up and will be lost. The rest stays in the other account, if it still exists.',
+      '{{count, number}} changes were never backed up and will be lost. You can get the rest back from the other account, if it still exists and has the monthly plan.',
     confirm: 'Remove',
   },
   readOnly: {
