@@ -19,8 +19,8 @@ import { useRequiredContext } from './useRequiredContext';
 const PIN_CENTER_OFFSET = 20;
 
 export interface MapFocus extends Coordinates {
-  /** The selected place, or null for a draft pin. */
-  placeId: string | null;
+  /** The selected place, null for a draft pin, or undefined to highlight nothing. */
+  placeId?: string | null;
   /** The height of the sheet, measured from the bottom of the window. */
   sheetHeight: number;
 }

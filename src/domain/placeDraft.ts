@@ -81,8 +81,8 @@ export function getDraftDetails(draft: PlaceDraft, listing: PlaceListing | null)
   };
 }
 
-export function hasMoved(draft: Coordinates, place: Coordinates): boolean {
-  return draft.lat !== place.lat || draft.lng !== place.lng;
+export function hasMoved(position: Coordinates, from: Coordinates): boolean {
+  return position.lat !== from.lat || position.lng !== from.lng;
 }
 
 export function hasUnsavedChanges(draft: PlaceDraft, editedPlace: Place | undefined): boolean {

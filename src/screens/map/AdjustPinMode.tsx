@@ -11,12 +11,12 @@ import type { Coordinates } from '../../domain/geo';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { PIN_PATH } from '../../styles/shapes';
 import { spacing } from '../../styles/tokens';
+import { getAdjustmentZoom } from './cameraMath';
 import { CardPrompt } from './CardPrompt';
 import { LocateButton } from './LocateButton';
 import { MapControls } from './MapControls';
 import type { MapRef } from './useMapCamera';
 
-const BUILDING_ZOOM = 16;
 const PIN_SIZE = { width: 48, height: 60 };
 
 /** Its tip marks the center of the map. */
@@ -61,7 +61,11 @@ export function AdjustPinMode({
   const { lat, lng } = initialPosition;
 
   useEffect(() => {
-    mapRef.current?.moveCamera({ lat, lng, zoom: BUILDING_ZOOM });
+    const map = mapRef.current;
+
+    void map
+      ?.getCamera()
+      .then(({ zoom }) => map.moveCamera({ lat, lng, zoom: getAdjustmentZoom(zoom) }));
   }, [mapRef, lat, lng]);
 
   function cancelAdjustment(): void {

@@ -73,7 +73,7 @@ export function MapControls({
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   visible: { pointerEvents: 'box-none' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: { zIndex: -1, opacity: 0, pointerEvents: 'none' },
   area: { flex: 1, pointerEvents: 'box-none' },
   header: { gap: 6, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
   buttons: {

@@ -11,6 +11,9 @@ export const STREET_ZOOM = 15;
 /** Further out than this, a position cannot be told from the rest of its city. */
 export const MIN_CITY_ZOOM = 11;
 
+const BUILDING_ZOOM = 16;
+const ADJUSTMENT_ZOOM_STEP = 2;
+
 const WORLD_VIEW_LATITUDE = 15;
 const MINUTES_PER_LONGITUDE_DEGREE = 4;
 const MAX_LONGITUDE = 180;
@@ -69,6 +72,11 @@ export function getFittingCamera(positions: readonly Coordinates[]): Camera | nu
   );
 
   return getEnclosingCamera(cityPositions, FIT_SIZE, STREET_ZOOM);
+}
+
+/** Steps toward single buildings, but keeps enough of the view for the user to recognize it. */
+export function getAdjustmentZoom(zoom: number): number {
+  return Math.max(zoom, Math.min(zoom + ADJUSTMENT_ZOOM_STEP, BUILDING_ZOOM));
 }
 
 /** Ignores a change that is too small to show another area. */

@@ -7,6 +7,7 @@ import { useMapFocus, useMapFocusY } from '../../contexts/MapFocusContext';
 import { useAppStore } from '../../contexts/StoreContext';
 import type { Camera, Coordinates } from '../../domain/geo';
 import { isInBounds } from '../../domain/isInBounds';
+import { hasMoved } from '../../domain/placeDraft';
 import { useRankedPlaces } from '../../hooks/useRankedPlaces';
 import type { CameraTarget, MapViewHandle } from '../../services/MapView';
 import { updateSettings } from '../../store/actions/settingsActions';
@@ -23,10 +24,21 @@ interface MapCamera {
   showPosition: ShowPosition;
 }
 
-function useFocusInView(showPosition: ShowPosition): void {
-  const { lat, lng, sheetHeight = 0 } = useMapFocus() ?? {};
+function useFocusInView(mapRef: MapRef, showPosition: ShowPosition): void {
+  const { fix } = useLocationFix();
+  const { lat, lng, placeId, sheetHeight = 0 } = useMapFocus() ?? {};
   const offsetY = useSafeAreaFrame().height / 2 - useMapFocusY(sheetHeight);
-  const showFocus = useEffectEvent(showPosition);
+
+  // A pin dropped on a view of the world is a rough guess, and zooming in on it would show nothing.
+  const showFocus = useEffectEvent((target: CameraTarget) => {
+    const isDroppedPin = placeId === null && (!fix || hasMoved(target, fix));
+
+    if (isDroppedPin) {
+      mapRef.current?.moveCamera(target);
+    } else {
+      showPosition(target);
+    }
+  });
 
   useEffect(() => {
     if (lat !== undefined && lng !== undefined) {
@@ -114,7 +126,7 @@ export function useMapCamera(mapRef: MapRef, fitPlaceIds: string[] | undefined):
     });
   }
 
-  useFocusInView(showPosition);
+  useFocusInView(mapRef, showPosition);
   useLocateOnOpen(showPosition);
   useFirstPlacesInView(mapRef);
   usePlacesInView(mapRef, fitPlaceIds);

@@ -31,10 +31,7 @@ export function PlaceChooserScreen({
 
   const firstPlace = statuses[0]?.place;
   const mapFocus = useMemo(
-    () =>
-      firstPlace
-        ? { placeId: firstPlace.id, lat: firstPlace.lat, lng: firstPlace.lng, sheetHeight }
-        : null,
+    () => (firstPlace ? { lat: firstPlace.lat, lng: firstPlace.lng, sheetHeight } : null),
     [firstPlace, sheetHeight],
   );
   useRequestMapFocus(mapFocus);

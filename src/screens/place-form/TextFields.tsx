@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatInputError } from '../../i18n/formatInputError';
+import { spacing } from '../../styles/tokens';
 import type { PlaceFormValues } from './usePlaceForm';
 
 interface FieldProps {
@@ -16,6 +18,7 @@ export function NameField({ form, isLookingUp }: FieldProps & { isLookingUp: boo
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control: form.control, name: 'name' });
+  const isNameTyped = useWatch({ control: form.control, name: 'isNameTyped' });
 
   function changeName(name: string): void {
     form.setValue('isNameTyped', name !== '');
@@ -33,8 +36,22 @@ export function NameField({ form, isLookingUp }: FieldProps & { isLookingUp: boo
       autoCorrect={false}
       enterKeyHint="done"
       trailing={
-        isLookingUp &&
-        field.value === '' && <ActivityIndicator color={colors.primary} aria-hidden />
+        <>
+          {isLookingUp && field.value === '' && (
+            <ActivityIndicator color={colors.primary} aria-hidden />
+          )}
+          {!isNameTyped && field.value !== '' && (
+            <IconButton
+              icon="close"
+              label={t('placeForm.clearName')}
+              tone="neutral"
+              size={22}
+              iconSize={14}
+              style={styles.clearButton}
+              onPress={() => changeName('')}
+            />
+          )}
+        </>
       }
       onChangeText={changeName}
     />
@@ -57,3 +74,7 @@ export function NoteField({ form }: FieldProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  clearButton: { marginRight: -spacing.md },
+});

@@ -88,6 +88,23 @@ it('moves to a place whose sheet opens over the map', async () => {
   expect(getCamera()).toMatchObject(PARIS);
 });
 
+describe('adding a place on a view of the world', () => {
+  beforeEach(async () => {
+    await renderMap({ settings: { lastCamera: null }, services: { location: new FakeLocation() } });
+    await pressButton('Add a place');
+  });
+
+  it('does not zoom in on the dropped pin', () => {
+    expect(getCamera().zoom).toBe(1);
+  });
+
+  it('zooms in after "Use my location"', async () => {
+    await pressButton('Use my location');
+
+    expect(getCamera()).toEqual({ ...TEST_POSITION, zoom: 15 });
+  });
+});
+
 it('stays put when a sheet opens over Lists', async () => {
   await renderMap({
     entries: [buildEntry(), buildEntry({ ...PARIS, name: 'Chez Nous', visitedDaysAgo: [20] })],

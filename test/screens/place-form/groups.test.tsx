@@ -27,17 +27,29 @@ it('preselects the group of the last added place', async () => {
   expect(screen.getByRole('radio', { name: 'Wine' })).toBeChecked();
 });
 
-it('returns from "New" to the same form, with the created group selected', async () => {
-  await renderMap();
-  await tapMap();
-  await fillField('Name', 'Miga');
+describe('after creating a group from "New"', () => {
+  beforeEach(async () => {
+    await renderMap();
+    await tapMap();
+    await fillField('Name', 'Miga');
+    await pressButton('New group');
+    await fillField('Group name', 'Bakeries');
+    await pressButton('Create group');
+  });
 
-  await pressButton('New group');
-  await fillField('Group name', 'Bakeries');
-  await pressButton('Create group');
+  it('selects it', async () => {
+    expect(await screen.findByRole('radio', { name: 'Bakeries' })).toBeChecked();
+  });
 
-  expect(await screen.findByRole('radio', { name: 'Bakeries' })).toBeChecked();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Miga');
+  it('keeps the typed name', () => {
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Miga');
+  });
+
+  it('still lets another group be selected', async () => {
+    await selectOption('My places');
+
+    expect(screen.getByRole('radio', { name: 'My places' })).toBeChecked();
+  });
 });
 
 it('offers no shared group after the plan has lapsed', async () => {

@@ -33,7 +33,7 @@ describe('the lookup', () => {
 
     await advanceTime(5000);
 
-    expect(screen.getByText('Requena 1020')).toBeOnTheScreen();
+    expect(await screen.findByText('Requena 1020')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Our corner');
   });
 
@@ -46,6 +46,15 @@ describe('the lookup', () => {
     await pressButton('Save');
 
     expect(await readStoredPlaces(services)).toMatchObject([{ providerId: null, hoursJson: null }]);
+  });
+
+  it('lets its name be cleared with one tap', async () => {
+    await renderMap();
+    await tapMapAt(granoFino);
+
+    await pressButton('Clear the suggestion');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
 
   it('does not delay saving', async () => {

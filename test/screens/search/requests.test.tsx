@@ -59,7 +59,7 @@ it('keeps the newer results when an older response arrives later', async () => {
   await selectOption('Restaurant');
   await screen.findByText('Taller de Pasta');
 
-  await advanceTime(5000);
+  await advanceTime(6000);
 
   expect(listPinNames('Marker')).toEqual(['Taller de Pasta']);
 });
@@ -117,6 +117,16 @@ describe('with results', () => {
   });
 
   if (Platform.OS === 'android') {
+    it('leaves only "Adjust pin" on Android back, and keeps the results', async () => {
+      await pressButton(/Grano Fino/);
+      await pressButton('Adjust pin');
+
+      await pressAndroidBack();
+
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue('Grano Fino');
+      expect(listPinNames('Marker')).toContain('Dos Tazas');
+    });
+
     it('closes Search on Android back', async () => {
       await pressAndroidBack();
 

@@ -3,6 +3,7 @@ export const placeForm = {
   editTitle: 'Edit place',
   name: 'Name',
   namePlaceholder: 'What is this place called?',
+  clearName: 'Clear the suggestion',
   group: 'Group',
   newGroup: 'New',
   newGroupLabel: 'New group',
