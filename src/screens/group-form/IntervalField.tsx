@@ -6,7 +6,12 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../styles/tokens';
 
-const PRESET_INTERVAL_DAYS = [7, 14, 30, 90, 365] as const;
+const PRESETS = [
+  { name: 'week', intervalDays: 7 },
+  { name: 'twoWeeks', intervalDays: 14 },
+  { name: 'month', intervalDays: 30 },
+  { name: 'threeMonths', intervalDays: 90 },
+] as const;
 
 interface IntervalFieldProps {
   /** The text as typed, which need not be a valid interval. */
@@ -32,10 +37,10 @@ export function IntervalField({ value, error, onChange }: IntervalFieldProps): R
       />
       <View role="radiogroup" aria-label={t('groups.form.presetsLabel')}>
         <ChipRow>
-          {PRESET_INTERVAL_DAYS.map((intervalDays) => (
+          {PRESETS.map(({ name, intervalDays }) => (
             <Chip
-              key={intervalDays}
-              label={t(`groups.form.presets.${intervalDays}`)}
+              key={name}
+              label={t(`groups.form.presets.${name}`)}
               isSelected={Number(value) === intervalDays}
               onPress={() => onChange(String(intervalDays))}
             />

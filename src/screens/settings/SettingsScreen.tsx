@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactNode {
         <View style={styles.version}>
           <BrandMark height={17} />
           <Text variant="secondaryStrong" color="textMuted">
-            {t('settings.version', { version: Constants.expoConfig?.version })}
+            {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
           </Text>
         </View>
         <OsmCredit />

@@ -7,7 +7,12 @@ import { useNearbyRadius } from '../../../hooks/useNearbyRadius';
 export function RadiusChips(): ReactNode {
   const { radius, options, setRadiusMeters } = useNearbyRadius();
 
-  return options.map(({ meters, label }) => (
+  // The smallest radius is left to Settings, so that the default's chip fits on a small phone.
+  const visibleOptions = options.filter(
+    ({ meters }, index) => index > 0 || meters === radius.meters,
+  );
+
+  return visibleOptions.map(({ meters, label }) => (
     <Chip
       key={meters}
       label={label}
