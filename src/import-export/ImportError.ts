@@ -12,9 +12,12 @@ export interface AmbiguousDateProblem {
   readings: DateReading[];
 }
 
+export type CountLimitCode = 'tooManyFiles' | 'tooManyGroups' | 'tooManyRows';
+
 export type ImportProblem =
   | AmbiguousDateProblem
-  | { code: 'tooLarge' | 'xmlTooLarge'; limitMegabytes: number }
+  /** `limit` is in megabytes for a size, and a count otherwise. */
+  | { code: 'tooLarge' | 'xmlTooLarge' | CountLimitCode; limit: number }
   | { code: 'unbalancedQuote'; rowNumber: number }
   | {
       code:
@@ -27,7 +30,6 @@ export type ImportProblem =
         | 'notUtf8'
         | 'readFailed'
         | 'tooDeep'
-        | 'tooManyFiles'
         | 'unsupportedFormat';
     };
 

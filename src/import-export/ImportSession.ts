@@ -119,6 +119,10 @@ export class ImportSession {
     );
   }
 
+  showLastImport(): void {
+    this.state.setState(({ lastImport, stage }) => ({ stage: lastImport ?? stage }));
+  }
+
   undoLastImport(): { keptPlaceCount: number } | null {
     const { lastImport } = this.state.getState();
     const result = lastImport && undoImport(this.store, lastImport.receipt);

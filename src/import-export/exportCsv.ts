@@ -14,11 +14,17 @@ import {
 const HEADER = 'Name,Latitude,Longitude,Group,Address,Note,Last visit,Visits';
 const LINE_BREAK = '\r\n';
 
+/** A spreadsheet can be set to split cells at these too. */
+const OTHER_DELIMITER = /[;\t]/;
+
 function formatLine({ entry, group }: SavedPlace): string {
   const { name, lat, lng, address, note } = entry.place;
   const dates = listVisitDates(entry);
   const cells = [name, lat, lng, group.name, address, note];
-  const escapedCells = Papa.unparse([cells], { escapeFormulae: TEXT_NEEDING_ESCAPE });
+  const escapedCells = Papa.unparse([cells], {
+    escapeFormulae: TEXT_NEEDING_ESCAPE,
+    quotes: (cell: unknown) => OTHER_DELIMITER.test(String(cell)),
+  });
 
   // The date is not escaped, so that a spreadsheet reads it as a date.
   return [escapedCells, dates.at(-1) ?? '', dates.length].join(',');

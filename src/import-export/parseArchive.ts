@@ -4,11 +4,13 @@ import type { ParsedImport } from './parsedImport';
 import { parseTextFile } from './parseTextFile';
 import { extractArchive } from './parsing/zipArchive';
 import { scaleProgress, splitProgress, type ProgressListener } from './progress';
+import { assertCount } from './sizeLimits';
 
 /** With any other problem in one file, the other files are still imported. */
 const FATAL_PROBLEM_CODES: ImportProblem['code'][] = [
   'ambiguousDate',
   'newerVersion',
+  'tooManyRows',
   'xmlTooLarge',
 ];
 
@@ -33,6 +35,7 @@ export async function parseArchive(
   const { files, nestedArchivePaths } = await extractArchive(archive, onExtractProgress);
   const parsedFiles: ParsedImport[] = [];
   const errorsByPath = new Map<string, ImportError>();
+  let rowCount = 0;
 
   for (const [index, { path, bytes }] of files.entries()) {
     const onFileProgress = scaleProgress(
@@ -42,7 +45,10 @@ export async function parseArchive(
     );
 
     try {
-      parsedFiles.push(await parseTextFile(getBaseName(path), bytes, dateOrder, onFileProgress));
+      const parsed = await parseTextFile(getBaseName(path), bytes, dateOrder, onFileProgress);
+      parsedFiles.push(parsed);
+      rowCount += parsed.places.length + parsed.skippedRows.length;
+      assertCount('tooManyRows', rowCount);
     } catch (error) {
       if (!(error instanceof ImportError) || FATAL_PROBLEM_CODES.includes(error.problem.code)) {
         throw error;

@@ -5,7 +5,7 @@ import { parseTextFile } from './parseTextFile';
 import { combineFiles } from './parsing/combineFiles';
 import { isZipArchive } from './parsing/zipArchive';
 import { ignoreProgress, splitProgress, type ProgressListener } from './progress';
-import { assertFileSize } from './sizeLimits';
+import { assertCount, assertFileSize } from './sizeLimits';
 
 const PARSING_PROGRESS_SHARE = 0.9;
 
@@ -28,6 +28,8 @@ export async function parseImportFile(
     ? await parseArchive(bytes, dateOrder, onParseProgress)
     : [await parseTextFile(fileName, bytes, dateOrder, onParseProgress)];
   const { groups, places, skippedRows } = await combineFiles(files, onCombineProgress);
+
+  assertCount('tooManyGroups', groups.filter(({ sourceId }) => sourceId === null).length);
 
   if (groups.length + places.length + skippedRows.length === 0) {
     throw new ImportError({ code: 'noPlaces' }, `${fileName} has no rows`);

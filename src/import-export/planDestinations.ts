@@ -14,10 +14,13 @@ export interface Destination {
   places: ImportedPlace[];
 }
 
-const getSettingsKey = ({ name, intervalDays, color }: Partial<GroupInput>): string =>
-  JSON.stringify([name, intervalDays, color]);
+function getSettingsKey({ name, intervalDays, color }: Partial<GroupInput>): string {
+  return JSON.stringify([name, intervalDays, color]);
+}
 
-const getNameKey = ({ name }: { name: string }): string => foldText(name);
+function getNameKey({ name }: { name: string }): string {
+  return foldText(name);
+}
 
 function matchGroups(
   importedGroups: readonly ImportedGroup[],

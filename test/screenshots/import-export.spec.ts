@@ -13,7 +13,7 @@ test('import: start and instructions', async ({ page }) => {
   await captureState(page, 'import-instructions');
 });
 
-test('import: preview, done and undo', async ({ page }) => {
+test('import: preview and done', async ({ page }) => {
   await openImportScreen(page, 'import-preview');
   await pressButton(page, 'Choose a file');
   await expect(page.getByText('Empanadas del Faro')).toBeVisible();
@@ -30,8 +30,16 @@ test('import: preview, done and undo', async ({ page }) => {
   await captureState(page, 'import-done');
 
   await pressButton(page, 'Done');
-  await pressButton(page, /^Undo last import/);
-  await captureState(page, 'import-undo-confirmation');
+  await captureState(page, 'import-last-import');
+});
+
+test('export: a backup in several files', async ({ page }) => {
+  await openImportScreen(page, 'export-split');
+
+  await pressButton(page, /^Export a backup/);
+
+  await expect(page.getByRole('dialog', { name: 'Your backup has 2 files' })).toBeVisible();
+  await captureState(page, 'export-split');
 });
 
 for (const [scenario, heading] of [

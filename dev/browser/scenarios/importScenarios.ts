@@ -1,9 +1,12 @@
+import { MAX_NOTE_LENGTH } from '../../../src/domain/inputs';
 import type { PickedFile } from '../../../src/services/FileService';
 import { createPickedFile } from '../../createPickedFile';
-import { DEMO_GROUPS } from '../../demo/demoData';
+import { DEMO_GROUPS, type DemoGroup } from '../../demo/demoData';
+import { generateDemoGroups } from '../../demo/generateDemoGroups';
 import { seedDemoData } from '../../demo/seedDemoData';
 import type { Scenario } from './scenario';
 
+const LONG_NOTE_PLACE_COUNT = 2600;
 const HEADER = 'Name,Latitude,Longitude,Group,Address,Last visit';
 
 const SAVED_ROWS = DEMO_GROUPS.flatMap((group) => group.places.slice(0, 1)).map(
@@ -36,6 +39,15 @@ function createImportScenario(name: string, description: string, file: PickedFil
   };
 }
 
+function createLongNoteGroups(): DemoGroup[] {
+  const note = '🍜'.repeat(MAX_NOTE_LENGTH);
+
+  return generateDemoGroups(LONG_NOTE_PLACE_COUNT).map((group) => ({
+    ...group,
+    places: group.places.map((place) => ({ ...place, note, visitedDaysAgo: [] })),
+  }));
+}
+
 export const importScenarios: Scenario[] = [
   createImportScenario(
     'import-preview',
@@ -56,4 +68,9 @@ export const importScenarios: Scenario[] = [
     'a date with two readings',
     createPickedFile('Favorites.csv', `${HEADER}\nLa Cava Azul,-34.9021,-56.1559,,,03/04/2025`),
   ),
+  {
+    name: 'export-split',
+    description: 'Export: a backup above 20 MB',
+    seedStore: (store) => seedDemoData(store, createLongNoteGroups()),
+  },
 ];

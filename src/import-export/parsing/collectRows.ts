@@ -17,6 +17,7 @@ import type {
   SkippedRow,
 } from '../parsedImport';
 import { forEachInBatches, type ProgressListener } from '../progress';
+import { assertCount } from '../sizeLimits';
 import { isValidPosition } from './position';
 import { joinParagraphs, type RowSource, type SourceRow } from './sourceRow';
 
@@ -109,6 +110,8 @@ export async function collectRows(
   { rowReaders, groups = [] }: RowSource,
   onProgress: ProgressListener,
 ): Promise<ParsedImport> {
+  assertCount('tooManyRows', rowReaders.length);
+
   const places: ImportedPlace[] = [];
   const skippedRows: SkippedRow[] = [];
 

@@ -1,6 +1,7 @@
-import Papa from 'papaparse';
+import Papa, { type ParseError } from 'papaparse';
 
 import { ImportError } from '../ImportError';
+import { assertCount } from '../sizeLimits';
 import { findColumns, type Columns } from './fieldLabels';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -64,25 +65,38 @@ function isDataRow({ rowNumber, cells }: CsvRow, { rowIndex, labels, columns }: 
   return isBelowHeader && !isEmpty && !isRepeatedHeader;
 }
 
-export function parseCsvTable(fileText: string): CsvTable {
-  const text = fileText.replace(/\r\n?/g, '\n');
-  const header = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
+/** The rows after an unbalanced quote would become the text of one cell. */
+function assertQuotesBalanced(errors: readonly ParseError[], rowNumber: number): void {
   const quoteError = errors.find(({ type }) => type === 'Quotes');
 
-  // The rows after an unbalanced quote would become the text of one cell.
   if (quoteError) {
-    const rowNumber = (quoteError.row ?? 0) + 1;
-
     throw new ImportError(
       { code: 'unbalancedQuote', rowNumber },
       `${quoteError.message} in row ${rowNumber}`,
     );
   }
+}
 
-  const rows = data
-    .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .filter((row) => isDataRow(row, header));
+export function parseCsvTable(fileText: string): CsvTable {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const header = findHeader(text);
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+
+  Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    // Fast mode splits every line before the first step, so the row limit could not stop it.
+    fastMode: false,
+    step: ({ data: cells, errors }) => {
+      rowNumber++;
+      assertQuotesBalanced(errors, rowNumber);
+
+      if (isDataRow({ rowNumber, cells }, header)) {
+        rows.push({ rowNumber, cells });
+        assertCount('tooManyRows', rows.length);
+      }
+    },
+  });
 
   return { columns: header.columns, columnCount: header.labels.length, rows };
 }

@@ -32,7 +32,7 @@ export function joinParagraphs(paragraphs: readonly (string | null | undefined)[
 }
 
 function toSingleLine(text = ''): string {
-  return text.replace(/[ \t\r\n\u00a0]+/g, ' ');
+  return text.replace(/\s+/g, (spaces) => (/[\t\r\n]/.test(spaces) ? ' ' : spaces));
 }
 
 export function mapFieldsToRow(fields: FieldTexts): SourceRow {

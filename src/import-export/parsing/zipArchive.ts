@@ -10,10 +10,9 @@ import {
 import { ARCHIVE_EXTENSIONS, getBaseName, hasExtension, TEXT_EXTENSIONS } from '../fileNames';
 import { ImportError } from '../ImportError';
 import type { ProgressListener } from '../progress';
-import { assertFileSize, assertTotalSize } from '../sizeLimits';
+import { assertCount, assertFileSize, assertTotalSize } from '../sizeLimits';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-export const MAX_ARCHIVE_ENTRY_COUNT = 2000;
 
 /** Deflate expands about 1,000 times at most, so one chunk stays below the size limit. */
 const CHUNK_BYTES = 16 * 1024;
@@ -50,13 +49,7 @@ function listEntries(archive: Uint8Array): UnzipFileInfo[] {
     filenameDecoder: decodeEntryName,
     filter: (entry) => {
       entries.push(entry);
-
-      if (entries.length > MAX_ARCHIVE_ENTRY_COUNT) {
-        throw new ImportError(
-          { code: 'tooManyFiles' },
-          `archive must have at most ${MAX_ARCHIVE_ENTRY_COUNT} entries`,
-        );
-      }
+      assertCount('tooManyFiles', entries.length);
 
       return false;
     },

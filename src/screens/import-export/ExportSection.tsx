@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,7 +9,6 @@ import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useTheme } from '../../contexts/ThemeContext';
 import { toPercent } from '../../import-export/progress';
-import type { SharedFile } from '../../services/FileService';
 import { BackupPartsDialog } from './BackupPartsDialog';
 import { useExport } from './useExport';
 
@@ -21,8 +20,7 @@ const FORMATS = [
 export function ExportSection(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { progress, exportFiles, shareFile } = useExport();
-  const [backupParts, setBackupParts] = useState<SharedFile[]>([]);
+  const { progress, backupParts, clearBackupParts, startExport, shareFile } = useExport();
 
   return (
     <>
@@ -49,17 +47,13 @@ export function ExportSection(): ReactNode {
                 )
               }
               aria-busy={isPreparing}
-              onPress={() => void exportFiles(format).then(setBackupParts)}
+              onPress={() => startExport(format)}
             />
           );
         })}
       </RowCard>
       {backupParts.length > 0 && (
-        <BackupPartsDialog
-          files={backupParts}
-          shareFile={shareFile}
-          onDismiss={() => setBackupParts([])}
-        />
+        <BackupPartsDialog files={backupParts} shareFile={shareFile} onDismiss={clearBackupParts} />
       )}
     </>
   );

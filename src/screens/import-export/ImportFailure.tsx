@@ -12,15 +12,15 @@ import { useChooseFile } from './useChooseFile';
 import { useImportSession } from './useImportSession';
 
 function formatProblemMessage(problem: FailedStage['problem']): string {
-  switch (problem.code) {
-    case 'tooLarge':
-    case 'xmlTooLarge':
-      return i18n.t(`importExport.problems.${problem.code}.message`, problem);
-    case 'unbalancedQuote':
-      return i18n.t('importExport.problems.unbalancedQuote.message', problem);
-    default:
-      return i18n.t(`importExport.problems.${problem.code}.message`);
+  if ('limit' in problem) {
+    return i18n.t(`importExport.problems.${problem.code}.message`, problem);
   }
+
+  if ('rowNumber' in problem) {
+    return i18n.t('importExport.problems.unbalancedQuote.message', problem);
+  }
+
+  return i18n.t(`importExport.problems.${problem.code}.message`);
 }
 
 export function ImportFailure({ stage }: { stage: FailedStage }): ReactNode {

@@ -80,7 +80,7 @@ export function PreviewSummary({ stage }: { stage: PreviewStage }): ReactNode {
       <StatTiles
         stats={counts.map(({ key, count }) => ({
           label: t(`importExport.preview.${key}`, { count }),
-          value: t('common.count', { count }),
+          value: t(count > 0 ? 'importExport.preview.added' : 'common.count', { count }),
         }))}
       />
       <TargetGroupPicker targetGroupId={stage.targetGroupId} />

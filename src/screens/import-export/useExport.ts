@@ -14,8 +14,10 @@ export type ExportFormat = 'backup' | 'csv';
 
 interface ExportControls {
   progress: { format: ExportFormat; fraction: number } | null;
-  /** Shares a single file at once. Returns the files of a backup that has several, unshared. */
-  exportFiles: (format: ExportFormat) => Promise<SharedFile[]>;
+  /** The files of a backup that has several, for the user to share one by one. */
+  backupParts: SharedFile[];
+  clearBackupParts: () => void;
+  startExport: (format: ExportFormat) => void;
   /** Resolves to false, after telling the user, when the file could not be shared. */
   shareFile: (file: SharedFile) => Promise<boolean>;
 }
@@ -27,16 +29,27 @@ export function useExport(): ExportControls {
   const services = useServices();
   const { showToast } = useToast();
   const [progress, setProgress] = useState<ExportControls['progress']>(null);
-  const isExporting = useRef(false);
+  const [backupParts, setBackupParts] = useState<SharedFile[]>([]);
+  const isBusy = useRef(false);
 
-  function reportFailure(): false {
-    showToast({ message: t('importExport.export.failed') });
+  /** Ignores a call during another, since Android rejects a second share sheet. */
+  async function runExclusively(task: () => Promise<void>): Promise<boolean> {
+    if (isBusy.current) {
+      return false;
+    }
 
-    return false;
-  }
+    try {
+      isBusy.current = true;
+      await task();
 
-  function shareFile(file: SharedFile): Promise<boolean> {
-    return services.files.shareFile(file).then(() => true, reportFailure);
+      return true;
+    } catch {
+      showToast({ message: t('importExport.export.failed') });
+
+      return false;
+    } finally {
+      isBusy.current = false;
+    }
   }
 
   async function createFiles(format: ExportFormat): Promise<SharedFile[]> {
@@ -53,31 +66,22 @@ export function useExport(): ExportControls {
       : [await exportCsv(store.getState(), today, showProgress)];
   }
 
-  async function exportFiles(format: ExportFormat): Promise<SharedFile[]> {
-    if (isExporting.current) {
-      return [];
+  async function exportFiles(format: ExportFormat): Promise<void> {
+    const files = await createFiles(format).finally(() => setProgress(null));
+    const [firstFile] = files;
+
+    if (firstFile && files.length === 1) {
+      await services.files.shareFile(firstFile);
+    } else {
+      setBackupParts(files);
     }
-
-    isExporting.current = true;
-
-    try {
-      const files = await createFiles(format);
-
-      if (files.length > 1) {
-        return files;
-      }
-
-      setProgress(null);
-      await Promise.all(files.map(shareFile));
-    } catch {
-      reportFailure();
-    } finally {
-      isExporting.current = false;
-      setProgress(null);
-    }
-
-    return [];
   }
 
-  return { progress, exportFiles, shareFile };
+  return {
+    progress,
+    backupParts,
+    clearBackupParts: () => setBackupParts([]),
+    startExport: (format) => void runExclusively(() => exportFiles(format)),
+    shareFile: (file) => runExclusively(() => services.files.shareFile(file)),
+  };
 }

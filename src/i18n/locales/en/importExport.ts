@@ -36,13 +36,14 @@ export const importExport = {
   preview: {
     announcement: 'Preview of {{fileName}}',
     failed: 'The import failed, and nothing was changed',
-    nothingChanged: 'Nothing changes until you import',
-    newPlaces_one: 'new place',
-    newPlaces_other: 'new places',
-    newVisits_one: 'new visit',
-    newVisits_other: 'new visits',
-    newGroups_one: 'new group',
-    newGroups_other: 'new groups',
+    nothingChanged: 'Nothing is imported yet',
+    added: '+{{count, number}}',
+    newPlaces_one: 'place',
+    newPlaces_other: 'places',
+    newVisits_one: 'visit',
+    newVisits_other: 'visits',
+    newGroups_one: 'group',
+    newGroups_other: 'groups',
     destination: 'Add to',
     fileGroups: 'The file’s groups',
     sharedTitle: 'This group is shared',
@@ -93,7 +94,7 @@ export const importExport = {
       needsPosition: 'No position in the file',
       invalidPosition: 'The position is not valid',
       notAPoint: 'A route or an area, not a place',
-      invalidDate: 'Last visit is not a date like 2026-12-31',
+      invalidDate: 'Last visit is not a date',
       futureDate: 'Last visit is in the future',
       extraCells: 'More cells than the header has',
       duplicate: 'Listed twice, so joined with the first',
@@ -107,7 +108,7 @@ export const importExport = {
     monthFirst: '{{date}} (month first)',
     yearFirst: '{{date}} (year first)',
     message:
-      'The date in row {{rowNumber, number}} can be read in more than one way. Your answer applies to the whole file.',
+      'Row {{rowNumber, number}} can be read in more than one way. Your answer applies to the whole file.',
   },
   problems: {
     damaged: {
@@ -153,12 +154,21 @@ export const importExport = {
     tooLarge: {
       title: 'This file is too large',
       message:
-        'The limit is {{limitMegabytes}} MB, packed or unpacked. Export fewer lists at a time.',
+        'The limit is {{limit, number}} MB, packed or unpacked. Export fewer lists at a time.',
     },
     tooManyFiles: {
       title: 'This ZIP holds too many files',
       message:
-        'The limit is 2,000. Unpack it in your Files app and choose the file with your places.',
+        'The limit is {{limit, number}}. Unpack it in your Files app and choose the file with your places.',
+    },
+    tooManyGroups: {
+      title: 'This file names too many groups',
+      message:
+        'The limit is {{limit, number}} in one import. Check that its Group column holds groups, or remove it.',
+    },
+    tooManyRows: {
+      title: 'This file has too many rows',
+      message: 'The limit is {{limit, number}} in one import. Split it and import each part.',
     },
     unbalancedQuote: {
       title: 'A quotation mark is out of place',
@@ -173,20 +183,17 @@ export const importExport = {
     xmlTooLarge: {
       title: 'This file is too large',
       message:
-        'The limit for KML and GPX is {{limitMegabytes}} MB. Export one layer at a time, without tracks.',
+        'The limit for KML and GPX is {{limit, number}} MB. Export one layer at a time, without tracks.',
     },
   },
   done: {
     title: 'Import complete',
     message: '{{places}} and {{visits}} added from {{fileName}}',
+    lastImport: 'Review or undo last import',
     showOnMap: 'Show on the map',
   },
   undo: {
     action: 'Undo import',
-    lastImport: 'Undo last import',
-    confirmTitle: 'Undo this import?',
-    confirmMessage:
-      'What {{fileName}} added will be removed. Places that you have edited or visited since will stay.',
     undone: 'Import undone',
     undoneExcept_one: 'Import undone. {{count, number}} place that changed since was kept.',
     undoneExcept_other: 'Import undone. {{count, number}} places that changed since were kept.',
@@ -194,7 +201,7 @@ export const importExport = {
   resume: 'Back to import',
   export: {
     title: 'Take your places out',
-    backup: { title: 'Export a backup', subtitle: 'Every group, place and visit, as GeoJSON' },
+    backup: { title: 'Export a backup', subtitle: 'All places and visits, as GeoJSON' },
     csv: { title: 'Export a spreadsheet', subtitle: 'One row per place, as CSV' },
     preparing: 'Preparing… {{percent}}%',
     failed: 'The file could not be shared. Check that this phone has free space.',
