@@ -18,7 +18,7 @@ const MARK_OFFSET_Y = -62;
 
 function drawBackground(scale: number): string {
   const ringColor = applyOpacity(colors.neverVisited, 0.09);
-  const halo = [345, 440].map((radius) => `<circle r="${radius}" fill="${ringColor}" />`).join('');
+  const halo = [325, 395].map((radius) => `<circle r="${radius}" fill="${ringColor}" />`).join('');
 
   return `
     <linearGradient id="ocean" x2="1" y2="1">

@@ -62,6 +62,14 @@ function drawClusterStar(): Drawing {
   return { width: 58, height: 58, content: outline + translateContent(16.5, -16.5, badge) };
 }
 
+function drawClusterDots(): Drawing {
+  const dots = [-7, 0, 7].map(
+    (centerX) => `<circle cx="${centerX}" r="2.4" fill="${mapColors.clusterDots}" />`,
+  );
+
+  return { width: 20, height: 6, content: dots.join('') };
+}
+
 function drawGridCell(): Drawing {
   return {
     width: 64,
@@ -83,6 +91,7 @@ export const MAP_DRAWINGS: Record<MapImageName, Drawing> = {
   'pin-due': drawDuePin(),
   'pin-draft': drawDraftPin(),
   'cluster-star': drawClusterStar(),
+  'cluster-dots': drawClusterDots(),
   grid: drawGridCell(),
   'search-cafe': drawSearchMarker('cafe'),
   'search-restaurant': drawSearchMarker('restaurant'),

@@ -4,11 +4,13 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { cpSync, existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { buildSeaFeature } from '../browser/map/buildSeaFeature';
 import {
   FIXTURE_TILES,
   IMAGES_PATH,
   MAX_TILE_ZOOM,
   MIN_TILE_ZOOM,
+  SEA_TILE_ROW,
   TILES_PATH,
 } from '../browser/map/previewAssets';
 import { readBaseMapFeatures } from '../browser/map/readBaseMapFeatures';
@@ -27,15 +29,16 @@ function getCoveringIndexes(fixtureIndexes: number[], zoom: number): number[] {
 }
 
 function writeTiles(outputDirectory: string): void {
+  const landFeatures = readBaseMapFeatures();
   const tileIndex = new GeoJSONVT(
-    { type: 'FeatureCollection', features: readBaseMapFeatures() },
+    { type: 'FeatureCollection', features: [...landFeatures, buildSeaFeature(landFeatures)] },
     { maxZoom: MAX_TILE_ZOOM, extent: TILE_EXTENT, buffer: 256, tolerance: 6 },
   );
   mkdirSync(outputDirectory, { recursive: true });
 
   for (let zoom = MIN_TILE_ZOOM; zoom <= MAX_TILE_ZOOM; zoom++) {
     for (const column of getCoveringIndexes(FIXTURE_TILES.columns, zoom)) {
-      for (const row of getCoveringIndexes(FIXTURE_TILES.rows, zoom)) {
+      for (const row of getCoveringIndexes([...FIXTURE_TILES.rows, SEA_TILE_ROW], zoom)) {
         const city = tileIndex.getTile(zoom, column, row) ?? { features: [] };
 
         writeFileSync(

@@ -18,6 +18,7 @@ export const MAP_IMAGE_NAMES = [
   'pin-due',
   'pin-draft',
   'cluster-star',
+  'cluster-dots',
   'grid',
   ...Object.values(SEARCH_IMAGE_NAMES),
 ] as const;
@@ -30,7 +31,7 @@ export const PIN_HEAD_HEIGHTS = { neverVisited: 30, due: 24, notYet: 0, draft: 3
 /** The space for outline and shadow between a pin's tip and the bottom edge of its image. */
 export const PIN_TIP_MARGIN = 4;
 
-export const SELECTED_PIN_SCALE = 1.3;
+export const SELECTED_PIN_SCALE = 1.4;
 
 /** Includes the ring. */
 export const CLUSTER_RADIUS = 21;

@@ -19,7 +19,7 @@ export const OVERLAY_SOURCES: SourceIds = {
 /** Clustering never ends, so that places at one coordinate show their count at every zoom. */
 export const CLUSTER_OPTIONS = {
   cluster: true,
-  clusterRadius: 40,
+  clusterRadius: 52,
   clusterMaxZoom: MAX_ZOOM,
   maxzoom: MAX_ZOOM + 1,
   clusterProperties: {

@@ -46,5 +46,8 @@ export interface MapViewProps {
   onUnavailable: () => void;
 }
 
-/** Fills its parent. A tap on a cluster expands it, without a callback. */
+/**
+ * Fills its parent. A tap on a cluster expands it, without a callback.
+ * The handle works from the first render, before the map has loaded.
+ */
 export type MapView = ComponentType<MapViewProps>;

@@ -4,21 +4,19 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../src/components/Text';
-import { useTheme } from '../../../src/contexts/ThemeContext';
+import { createStylesHook, useTheme } from '../../../src/contexts/ThemeContext';
 import { usePinCollections } from '../../../src/hooks/usePinCollections';
-import { buildGridStyle } from '../../../src/map/gridStyle';
 import type { MapView, MapViewProps } from '../../../src/services/MapView';
-import { spacing } from '../../../src/styles/tokens';
-import { buildCityStyle } from './cityStyle';
+import { applyOpacity } from '../../../src/styles/applyOpacity';
+import { radius, spacing } from '../../../src/styles/tokens';
 import { buildPreviewStyle } from './previewStyle';
 import { usePreviewMap } from './usePreviewMap';
 
 /** Returns the browser's stand-in for Mapbox. Without tiles it shows the fallback grid. */
 export function createMapLibreMapView({ hasTiles }: { hasTiles: boolean }): MapView {
-  const buildBaseStyle = hasTiles ? buildCityStyle : buildGridStyle;
-
   return function MapLibreMapView(props: MapViewProps): ReactNode {
     const theme = useTheme();
+    const styles = useStyles();
     const containerRef = useRef<HTMLDivElement>(null);
     const map = usePreviewMap(containerRef, props);
     const { placeCollection, overlayCollection } = usePinCollections(props);
@@ -26,9 +24,7 @@ export function createMapLibreMapView({ hasTiles }: { hasTiles: boolean }): MapV
 
     // MapLibre compares the styles, and applies only the difference.
     useEffect(() => {
-      map?.setStyle(
-        buildPreviewStyle(buildBaseStyle(theme), theme, { placeCollection, overlayCollection }),
-      );
+      map?.setStyle(buildPreviewStyle(hasTiles, theme, { placeCollection, overlayCollection }));
     }, [map, theme, placeCollection, overlayCollection]);
 
     useEffect(() => {
@@ -54,6 +50,14 @@ export function createMapLibreMapView({ hasTiles }: { hasTiles: boolean }): MapV
   };
 }
 
-const styles = StyleSheet.create({
-  attribution: { position: 'absolute', left: spacing.lg, fontSize: 10, pointerEvents: 'none' },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  attribution: {
+    position: 'absolute',
+    left: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: applyOpacity(colors.background, 0.8),
+    fontSize: 10,
+    pointerEvents: 'none',
+  },
+}));

@@ -7,13 +7,14 @@ import {
 import Color from 'color';
 
 import { getDueColor } from '../../styles/dueColor';
-import { darkTheme, lightTheme } from '../../styles/themes';
+import { lightTheme } from '../../styles/themes';
 import { buildPlaceCollection, NEVER_VISITED_RATIO } from '../features';
 import { buildGridStyle } from '../gridStyle';
 import { CLUSTER_OPTIONS, OVERLAY_SOURCES, PLACE_SOURCES } from '../sources';
 import { CLUSTER_COLOR, DAY_COUNT_COLOR, PLACE_COLOR } from './dueColorExpressions';
 import { getLayerId } from './layer';
-import { buildMapLayers, isTextLayer } from './mapLayers';
+import { buildMapLayers } from './mapLayers';
+import { isTextLayer, toTextFreeLayers } from './textFreeLayers';
 
 const FONTS = { name: ['Name Font'], count: ['Count Font'] };
 const YEAR_OF_RATIOS = Array.from({ length: 366 }, (_, daysSince) => daysSince / 365);
@@ -33,15 +34,18 @@ function listPlaceImages(properties: object) {
     .flatMap(({ layout }) => layout?.['icon-image'] ?? []);
 }
 
-it.each([lightTheme, darkTheme])('is a valid style when isDark is $isDark', (theme) => {
-  const grid = buildGridStyle(theme);
+it.each([
+  ['with text', layers],
+  ['without text', toTextFreeLayers(layers)],
+])('is a valid style %s', (_variant, pinLayers) => {
+  const grid = buildGridStyle(lightTheme);
   const source = { type: 'geojson', data: buildPlaceCollection([]), ...CLUSTER_OPTIONS };
   const sourceIds = [...Object.values(PLACE_SOURCES), ...Object.values(OVERLAY_SOURCES)];
 
   const errors = validateStyleMin({
     ...grid,
     sources: Object.fromEntries(sourceIds.map((sourceId) => [sourceId, source])),
-    layers: [...grid.layers, ...buildMapLayers({ colors: theme.colors, fonts: FONTS })],
+    layers: [...grid.layers, ...pinLayers],
   });
 
   expect(errors).toEqual([]);

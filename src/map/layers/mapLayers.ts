@@ -42,7 +42,3 @@ export function buildMapLayers(options: LayerOptions): Layer[] {
     buildLayer(pins, 'draft', 'body', buildPinStyle('pin-draft')),
   ];
 }
-
-export function isTextLayer(layer: Layer): boolean {
-  return layer.layout?.['text-field'] !== undefined;
-}

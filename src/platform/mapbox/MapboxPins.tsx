@@ -3,7 +3,8 @@ import { memo, useMemo, type ComponentProps, type ReactNode, type Ref } from 're
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { PinCollections } from '../../hooks/usePinCollections';
-import { buildMapLayers, isTextLayer } from '../../map/layers/mapLayers';
+import { buildMapLayers } from '../../map/layers/mapLayers';
+import { toTextFreeLayers } from '../../map/layers/textFreeLayers';
 import { CLUSTER_OPTIONS, OVERLAY_SOURCES, PLACE_SOURCES } from '../../map/sources';
 import type { Theme } from '../../styles/themes';
 import { MAP_IMAGE_SOURCES } from './mapImageSources';
@@ -24,17 +25,15 @@ const CLUSTER_PROPS = {
 type StyleJson = ComponentProps<typeof Style>['json'];
 
 function buildLayerJson(colors: Theme['colors'], hasGlyphs: boolean): StyleJson {
-  const layers = buildMapLayers({ colors, fonts: MAPBOX_FONTS })
-    .filter((layer) => hasGlyphs || !isTextLayer(layer))
-    // The library's type requires this key, which a GeoJSON source does not use.
-    .map((layer) => ({ ...layer, 'source-layer': '' }));
+  const allLayers = buildMapLayers({ colors, fonts: MAPBOX_FONTS });
+  const layers = hasGlyphs ? allLayers : toTextFreeLayers(allLayers);
 
-  return { layers } as StyleJson;
+  // The library's type requires `source-layer`, which a GeoJSON source does not use.
+  return { layers: layers.map((layer) => ({ ...layer, 'source-layer': '' })) } as StyleJson;
 }
 
 interface MapboxPinsProps extends PinCollections {
   placeSourceRef: Ref<ShapeSource>;
-  /** Text layers are left out without glyphs. */
   hasGlyphs: boolean;
 }
 

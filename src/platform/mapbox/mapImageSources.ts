@@ -7,6 +7,7 @@ export const MAP_IMAGE_SOURCES: Record<MapImageName, ImageRequireSource> = {
   'pin-due': require('../../../assets/map/pin-due.png'),
   'pin-draft': require('../../../assets/map/pin-draft.png'),
   'cluster-star': require('../../../assets/map/cluster-star.png'),
+  'cluster-dots': require('../../../assets/map/cluster-dots.png'),
   grid: require('../../../assets/map/grid.png'),
   'search-cafe': require('../../../assets/map/search-cafe.png'),
   'search-restaurant': require('../../../assets/map/search-restaurant.png'),

@@ -113,15 +113,6 @@ export async function getPinColor(page: Page, name: string) {
   return Color.rgb(channels).hex();
 }
 
-export async function getMapCamera(page: Page): Promise<Camera> {
-  await waitForMap(page);
-
-  return page.evaluate(() => ({
-    ...window.previewMap.getCenter(),
-    zoom: window.previewMap.getZoom(),
-  }));
-}
-
 /** Moves the camera without a gesture, to arrange a test. */
 export async function setMapCamera(page: Page, camera: Camera) {
   await waitForMap(page);
