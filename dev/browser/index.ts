@@ -1,3 +1,4 @@
+import './completeTextInputState';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';

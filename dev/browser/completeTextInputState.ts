@@ -1,0 +1,4 @@
+/** The bottom sheet calls `TextInput.State.currentlyFocusedInput`, which react-native-web has only under its old name. */
+import { TextInput } from 'react-native';
+
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
