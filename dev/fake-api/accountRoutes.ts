@@ -27,7 +27,13 @@ export function createAccountRoutes(database: FakeDatabase): FakeRoute[] {
   let userCount = 0;
 
   function createUser(identity: string): FakeUser {
-    const userCode = `USER${USER_CODE_LETTERS[userCount++].repeat(4)}`;
+    const letter = USER_CODE_LETTERS[userCount++];
+
+    if (!letter) {
+      throw new RangeError(`The fake API holds at most ${USER_CODE_LETTERS.length} users`);
+    }
+
+    const userCode = `USER${letter.repeat(4)}`;
     const user: FakeUser = {
       identity,
       userCode,

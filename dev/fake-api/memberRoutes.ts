@@ -28,7 +28,7 @@ export function createMemberRoutes(database: FakeDatabase): FakeRoute[] {
 
   function removeMember(request: FakeRequest): FakeResponse {
     const userCode = requireMemberCode(request);
-    const { id, code } = request.pathParams;
+    const { id, code = '' } = request.pathParams;
 
     if (code !== userCode && database.getRole(id, userCode) !== 'owner') {
       throw new FakeHttpError(403, 'owner_only');

@@ -42,9 +42,9 @@ async function seedSharing(
 ): Promise<void> {
   const subject = store.createId();
   const user = await ApiUser.signIn(services.api, subject);
-  const [colleague, partner, friend] = await Promise.all(
-    Array.from({ length: 3 }, () => ApiUser.signIn(services.api, store.createId())),
-  );
+  const colleague = await ApiUser.signIn(services.api, store.createId());
+  const partner = await ApiUser.signIn(services.api, store.createId());
+  const friend = await ApiUser.signIn(services.api, store.createId());
 
   seedDemoData(store);
   const lunchId = await shareDemoGroup(store, 'Lunch', { owner: user, member: colleague });

@@ -25,7 +25,7 @@ export class ResponseError extends Error {
 /** One device of one user, for tests and benchmarks. It keeps a cursor but no records. */
 export class SyncClient {
   cursor: string | null = null;
-  private session: Session;
+  private session: Session = { token: '', userId: '', userCode: '' };
 
   private constructor(public serverUrl: string) {}
 
@@ -51,7 +51,7 @@ export class SyncClient {
   }
 
   get authorization(): string {
-    return `Bearer ${this.session?.token}`;
+    return `Bearer ${this.session.token}`;
   }
 
   signOut(): void {

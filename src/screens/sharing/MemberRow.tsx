@@ -56,7 +56,7 @@ export function MemberRow({ group, member, userCode }: MemberRowProps): ReactNod
         <SharingConfirmDialog
           title={t('sharing.remove.title', textValues)}
           message={t('sharing.remove.message', textValues)}
-          confirmLabel={t('sharing.remove.action')}
+          confirmLabel={t('sharing.remove.confirm')}
           sendRequest={sendRemoval}
           onClose={() => setIsConfirming(false)}
         />

@@ -9,7 +9,7 @@ import { DetailedLapsedPlanBanner } from '../../components/LapsedPlanBanner';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useSync } from '../../contexts/SyncContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { isLive } from '../../domain/records';
+import { isLive, type Group } from '../../domain/records';
 import { useGroups } from '../../hooks/useGroups';
 import { spacing } from '../../styles/tokens';
 import { GroupCard } from './GroupCard';
@@ -19,8 +19,19 @@ import { useScrollAboveKeyboard } from './useScrollAboveKeyboard';
 
 interface SharingContentProps {
   userCode: string;
-  /** This group comes first and starts expanded. Defaults to the first shared group. */
+  /** This group comes first and starts expanded. */
   initialGroupId: string | undefined;
+}
+
+/** Shared groups come before private ones. */
+function sortGroups(groups: Group[], firstGroupId: string | undefined): Group[] {
+  const otherGroups = groups.filter(({ id }) => id !== firstGroupId);
+
+  return [
+    ...groups.filter(({ id }) => id === firstGroupId),
+    ...otherGroups.filter(({ shared }) => shared),
+    ...otherGroups.filter(({ shared }) => !shared),
+  ];
 }
 
 export function SharingContent({ userCode, initialGroupId }: SharingContentProps): ReactNode {
@@ -32,14 +43,8 @@ export function SharingContent({ userCode, initialGroupId }: SharingContentProps
   const { scrollRef, onViewportLayout, onTargetLayout } = useScrollAboveKeyboard();
   const refresh = useMutation({ mutationFn: () => Promise.all([syncNow(), refreshSharing()]) });
 
-  const groups = useGroups().filter(isLive);
-  const defaultGroup = groups.find((group) => group.shared) ?? groups.at(0);
-  const [firstGroupId] = useState(initialGroupId ?? defaultGroup?.id);
-  const [expandedGroupId, setExpandedGroupId] = useState(firstGroupId);
-  const orderedGroups = [
-    ...groups.filter(({ id }) => id === firstGroupId),
-    ...groups.filter(({ id }) => id !== firstGroupId),
-  ];
+  const groups = sortGroups(useGroups().filter(isLive), initialGroupId);
+  const [expandedGroupId, setExpandedGroupId] = useState(groups.at(0)?.id);
 
   return (
     <ScrollView
@@ -60,7 +65,7 @@ export function SharingContent({ userCode, initialGroupId }: SharingContentProps
       <DetailedLapsedPlanBanner />
       <Inbox userCode={userCode} />
       <SectionTitle title={t('sharing.groups.title')} />
-      {orderedGroups.map((group) => {
+      {groups.map((group) => {
         const isExpanded = group.id === expandedGroupId;
 
         return (

@@ -14,7 +14,7 @@ export const sharing = {
       action: 'Sign in',
     },
     plan: {
-      title: 'Sharing needs the monthly plan',
+      title: 'Sharing comes with the monthly plan',
       message: 'Everyone in a shared group needs it. It also backs up and syncs your places.',
       action: 'See the plan',
     },
@@ -31,8 +31,7 @@ export const sharing = {
   },
   offline: {
     title: 'Sharing needs a connection',
-    message:
-      'Your groups are still on this phone. Invitations and members update when you’re back online.',
+    message: 'Your groups are still on this phone.',
   },
   loadFailed: {
     title: 'Sharing could not be loaded',
@@ -84,6 +83,7 @@ export const sharing = {
     action: 'Remove',
     label: 'Remove {{userCode}}',
     title: 'Remove {{userCode}}?',
+    confirm: 'Remove member',
     message:
       'They lose access to “{{name}}” and keep a private copy of the places they added or visited. What they added also stays in the group.',
     done: '{{userCode}} was removed',
