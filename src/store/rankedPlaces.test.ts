@@ -1,11 +1,11 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildEntry, getDateDaysAgo, TEST_NOW, TEST_TODAY } from '../../test/support/builders';
 import { createTestStore } from '../../test/support/createTestStore';
 import { recordVisit } from './actions/visitActions';
 import { selectRankedPlaces } from './rankedPlaces';
 
-/** A null entry removes the place from the state. */
+/** Null `fields` remove the place from the state. */
 const changeArbitrary = fc.record({
   id: fc.constantFrom(...'abcdefgh'),
   fields: fc.option(

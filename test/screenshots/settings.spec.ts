@@ -8,10 +8,11 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('settings: signed out', async ({ page }) => {
-  await expect(page.getByRole('switch')).not.toBeChecked();
+  const locateSwitch = page.getByRole('switch', { name: /when the app opens/ });
+  await expect(locateSwitch).not.toBeChecked();
   await captureState(page, 'settings-signed-out');
 
-  await page.getByRole('switch').click();
+  await locateSwitch.click();
   await page
     .getByRole('link', { name: /OpenStreetMap contributors, ODbL/ })
     .scrollIntoViewIfNeeded();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { RowCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -14,6 +13,7 @@ import { useGroups } from '../../hooks/useGroups';
 import { useNearbyRadius } from '../../hooks/useNearbyRadius';
 import { setDistanceUnit, updateSettings } from '../../store/actions/settingsActions';
 import { RadiusDialog } from './RadiusDialog';
+import { SwitchRow } from './SwitchRow';
 
 const DISTANCE_UNITS = settingsSchema.shape.unit.options;
 
@@ -37,18 +37,11 @@ export function MapAndListsCard(): ReactNode {
           hasChevron
           onPress={() => navigation.navigate('Groups')}
         />
-        <ListRow
+        <SwitchRow
           title={t('settings.locateOnOpen')}
           leading={<IconTile icon="navigate-outline" />}
-          trailing={
-            <View>
-              <Switch
-                aria-label={t('settings.locateOnOpen')}
-                value={locateOnOpen}
-                onValueChange={(isOn) => updateSettings(store, { locateOnOpen: isOn })}
-              />
-            </View>
-          }
+          isOn={locateOnOpen}
+          onChange={(isOn) => updateSettings(store, { locateOnOpen: isOn })}
         />
         <ListRow
           title={t('settings.unit')}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { openTab, pressButton, selectOption } from '../../support/interactions';
@@ -27,7 +27,7 @@ it('reads the location at the next launch once the switch is on', async () => {
   const { services } = await renderApp();
   await openTab('Settings');
 
-  fireEvent(getLocateSwitch(), 'valueChange', true);
+  await userEvent.press(getLocateSwitch());
   await relaunchApp(services);
 
   expect(services.location.requestFix).toHaveBeenCalledTimes(1);

@@ -68,7 +68,7 @@ export const privacy = {
       title: 'Shared groups',
       recipient: 'To the members, once they accept',
       detail:
-        'That group’s places, notes and visits, with the user code of whoever added them. An invitation shows only the group’s name and your code. No link opens a group.',
+        'That group’s places, notes and visits, with the user code of whoever added them. Places you add to someone else’s group stay in it when you leave. An invitation shows only the group’s name and your code. No link opens a group.',
     },
   },
 } as const;
