@@ -43,7 +43,7 @@ test('a second phone gets the user code and the plan of the account', async ({
 test('deleting the account keeps the places on the phone', async ({ page }) => {
   await openScenario(page, 'subscribed');
   await openSettingsRow(page, 'Account');
-  await expect(page.getByText('Up to date')).toBeVisible();
+  await expect(page.getByText('Up to date').filter({ visible: true })).toBeVisible();
 
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete for good');

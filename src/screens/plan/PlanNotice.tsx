@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { useStoreLabel } from './useStoreLabel';
@@ -25,11 +26,14 @@ export type PlanNoticeName = keyof typeof NOTICE_STYLES;
 export function PlanNotice({ name }: { name: PlanNoticeName }): ReactNode {
   const { t } = useTranslation();
   const store = useStoreLabel();
+  const title = t(`plan.notices.${name}.title`);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <Banner
       {...NOTICE_STYLES[name]}
-      title={t(`plan.notices.${name}.title`)}
+      title={title}
       message={t(`plan.notices.${name}.message`, { store })}
     />
   );

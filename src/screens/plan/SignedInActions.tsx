@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { IconNote } from '../../components/IconNote';
 import { usePlan } from '../../contexts/SessionContext';
 import { canSubscribe, type PlanState } from '../../domain/planState';
 import { ManagePlanButton } from './ManagePlanButton';
@@ -28,8 +29,12 @@ export function SignedInActions({ userId }: { userId: string }): ReactNode {
 
   return (
     <>
-      {notice && <PlanNotice name={notice} />}
-      <View>
+      {notice ? (
+        <PlanNotice name={notice} />
+      ) : (
+        <IconNote icon="heart-outline" text={t('plan.freeNote')} />
+      )}
+      <View style={styles.buttons}>
         {canSubscribe(state) ? (
           <SubscribeButton
             isPurchasing={runningAction === 'purchase'}
@@ -51,3 +56,7 @@ export function SignedInActions({ userId }: { userId: string }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: 'auto' },
+});

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
+import { IconNote } from '../../components/IconNote';
 import { usePlan } from '../../contexts/SessionContext';
 import { canSubscribe } from '../../domain/planState';
+import { spacing } from '../../styles/tokens';
 import { SignInButtons } from '../account/SignInButtons';
 
 export function SignedOutActions(): ReactNode {
@@ -12,10 +14,17 @@ export function SignedOutActions(): ReactNode {
 
   return (
     <>
-      <Text variant="name" align="center">
-        {t(canSubscribe(state) ? 'plan.signIn' : 'plan.signInToUse')}
-      </Text>
-      <SignInButtons />
+      <IconNote
+        icon="heart-outline"
+        text={t(canSubscribe(state) ? 'plan.signIn' : 'plan.signInToUse')}
+      />
+      <View style={styles.buttons}>
+        <SignInButtons />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: 'auto', marginBottom: spacing.xs },
+});

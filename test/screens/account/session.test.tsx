@@ -7,7 +7,7 @@ import { pressButton, queryPin } from '../../support/interactions';
 import { advanceTime, launchApp, resumeApp } from '../../support/renderApp';
 import { createSignedInServices, renderSignedInApp } from '../../support/renderSignedInApp';
 
-const EXPIRED_TITLE = 'You were signed out of sync';
+const EXPIRED_TITLE = 'Signed out of sync';
 
 it('removes the token and keeps the places on sign-out', async () => {
   const { services } = await renderSignedInApp({ plan: 'active', entries: [buildEntry()] });

@@ -16,7 +16,7 @@ export const account = {
     lastProvider: 'You last signed in with {{provider}}.',
   },
   expired: {
-    title: 'You were signed out of sync',
+    title: 'Signed out of sync',
     message: 'Your places and changes are safe on this phone. Sign in again to resume syncing.',
   },
   signIn: {
