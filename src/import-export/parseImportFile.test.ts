@@ -22,7 +22,7 @@ it.each([
     'deeply nested JSON',
     'a.json',
     '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH),
-    'unsupportedFormat',
+    'tooDeep',
   ],
   ['large XML under another name', 'map.txt', `<kml>${' '.repeat(MAX_XML_BYTES)}`, 'xmlTooLarge'],
   ['truncated JSON', 'a.json', '{"features":[', 'damaged'],

@@ -7,6 +7,7 @@ import { readKml } from './formats/kml';
 import { ImportError, type DateOrder } from './ImportError';
 import type { ParsedImport } from './parsedImport';
 import { collectRows } from './parsing/collectRows';
+import { assertJsonDepth } from './parsing/nestingDepth';
 import type { RowSource } from './parsing/sourceRow';
 import { parseXmlDocument } from './parsing/xmlDocument';
 import { splitProgress, type ProgressListener } from './progress';
@@ -25,6 +26,8 @@ function decodeText(fileName: string, bytes: Uint8Array): string {
 }
 
 function parseJson(text: string): unknown {
+  assertJsonDepth(text);
+
   try {
     return JSON.parse(text);
   } catch (cause) {

@@ -27,6 +27,14 @@ it.each([
   expect(skippedRows).toMatchObject([{ reason }]);
 });
 
+it('does not count the brackets in a note as nesting', async () => {
+  const note = `"${'['.repeat(100)}`;
+
+  const { places } = await parseFeatures(buildFeature([2, 1], { name: 'Sur\\', note }));
+
+  expect(places).toMatchObject([{ note }]);
+});
+
 describe('Google Takeout', () => {
   const savedPlace = buildFeature([-3.18, 55.95], {
     date: '2025-02-01T08:00:00Z',

@@ -47,6 +47,12 @@ it('refuses deep nesting', async () => {
   await expect(result).rejects.toHaveProperty('problem.code', 'tooDeep');
 });
 
+it('refuses many elements inside nested placemarks', async () => {
+  const result = parseKml('<Placemark>'.repeat(30) + '<a/>'.repeat(200_000));
+
+  await expect(result).rejects.toHaveProperty('problem.code', 'tooDeep');
+});
+
 it('does not count the tags of a description as nesting', async () => {
   const description = `<description><![CDATA[${'Soup<br>'.repeat(100)}]]></description>`;
 
