@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { fonts, spacing } from '../styles/tokens';
 import { BrandMark } from './BrandMark';
 import { IconButton } from './IconButton';
@@ -24,6 +25,7 @@ export function ScreenHeader({ title, isTab = false }: ScreenHeaderProps): React
   const { gradients } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const hasRoomForName = !useIsNarrowScreen() || isTab;
 
   return (
     <LinearGradient
@@ -54,9 +56,11 @@ export function ScreenHeader({ title, isTab = false }: ScreenHeaderProps): React
         </Text>
         <View style={styles.wordmark} aria-hidden>
           <BrandMark height={17} />
-          <Text variant="label" color="onHeader" allowFontScaling={false} style={styles.appName}>
-            {t('common.appName')}
-          </Text>
+          {hasRoomForName && (
+            <Text variant="label" color="onHeader" allowFontScaling={false} style={styles.appName}>
+              {t('common.appName')}
+            </Text>
+          )}
         </View>
       </View>
     </LinearGradient>

@@ -5,6 +5,7 @@ import { useToday } from '../contexts/ClockContext';
 import { useServices } from '../contexts/ServicesContext';
 import { isGroupReadOnly } from '../domain/permissions';
 import type { PlaceStatus } from '../domain/placeStatus';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useRecordVisit } from '../hooks/useRecordVisit';
 import { useViewer } from '../hooks/useViewer';
 import { Button } from './Button';
@@ -16,6 +17,7 @@ export function VisitButtons({ status: { place, group } }: { status: PlaceStatus
   const { DatePicker } = useServices();
   const today = useToday();
   const viewer = useViewer();
+  const hasRoomForIcons = !useIsNarrowScreen();
   const recordVisit = useRecordVisit();
   const [isPickingDate, setIsPickingDate] = useState(false);
 
@@ -33,12 +35,12 @@ export function VisitButtons({ status: { place, group } }: { status: PlaceStatus
       <ButtonRow>
         <Button
           label={t('visits.visitedToday')}
-          icon="checkmark-circle"
+          icon={hasRoomForIcons ? 'checkmark-circle' : undefined}
           onPress={() => recordVisit(place)}
         />
         <Button
           label={t('visits.visitedOn')}
-          icon="calendar-outline"
+          icon={hasRoomForIcons ? 'calendar-outline' : undefined}
           tone="tonal"
           onPress={() => setIsPickingDate(true)}
         />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
 import { HeroCard } from '../../../components/HeroCard';
@@ -11,6 +10,7 @@ import { isGroupReadOnly } from '../../../domain/permissions';
 import type { Place } from '../../../domain/records';
 import { useDaysSaved } from '../../../hooks/useDaysSaved';
 import { useDistance } from '../../../hooks/useDistance';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { useOpenStatus } from '../../../hooks/useOpenStatus';
 import { useViewer } from '../../../hooks/useViewer';
@@ -18,8 +18,6 @@ import { formatDueDate, formatLastVisit } from '../../../i18n/formatDue';
 import { spacing } from '../../../styles/tokens';
 import { HeroSummary } from './HeroSummary';
 import type { TopPick } from './useTopPick';
-
-const MIN_WIDTH_FOR_ICONS = 375;
 
 interface TopPickCardProps {
   topPick: TopPick;
@@ -34,7 +32,7 @@ export function TopPickCard({ topPick, onVisitPress }: TopPickCardProps): ReactN
   const openStatus = useOpenStatus(place.hoursJson);
   const distance = useDistance(place);
   const openDirections = useOpenDirections();
-  const hasRoomForIcons = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICONS;
+  const hasRoomForIcons = !useIsNarrowScreen();
   const isReadOnly = isGroupReadOnly(useViewer(), group);
 
   const overline =
