@@ -79,6 +79,14 @@ describe('Google', () => {
     expect(await auth.requestCredential('google')).toBeNull();
   });
 
+  it('returns the credential when clearing Google’s own session fails', async () => {
+    const data = { idToken: 'token' } as OneTapSuccessData;
+    google.presentExplicitSignIn.mockResolvedValue({ type: 'success', data });
+    google.signOut.mockRejectedValueOnce(new Error('SIGN_OUT_FAILED'));
+
+    expect(await auth.requestCredential('google')).toMatchObject({ identityToken: 'token' });
+  });
+
   it('names the missing setting', async () => {
     await expect(unconfiguredAuth.requestCredential('google')).rejects.toThrow(
       'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',

@@ -29,7 +29,8 @@ export async function requestGoogleCredential({
   }
 
   // The app has its own session, so Google's SDK need not keep the user's profile and tokens.
-  await GoogleOneTapSignIn.signOut();
+  // A failure to clear them must not fail the sign-in.
+  await Promise.allSettled([GoogleOneTapSignIn.signOut()]);
 
   return { identityToken: data.idToken, nonce };
 }
