@@ -10,7 +10,7 @@ import { collectRows } from './parsing/collectRows';
 import { assertJsonDepth } from './parsing/nestingDepth';
 import type { RowSource } from './parsing/sourceRow';
 import { parseXmlDocument } from './parsing/xmlDocument';
-import { splitProgress, type ProgressListener } from './progress';
+import type { ProgressListener } from './progress';
 import { assertXmlSize } from './sizeLimits';
 
 function decodeText(fileName: string, bytes: Uint8Array): string {
@@ -59,22 +59,16 @@ function readXml(text: string): RowSource {
 }
 
 /** The content selects the format, because mail and cloud apps change or remove extensions. */
-async function readRows(
-  fileName: string,
-  bytes: Uint8Array,
-  dateOrder: DateOrder | undefined,
-  onProgress: ProgressListener,
-): Promise<RowSource> {
+function readRows(fileName: string, bytes: Uint8Array): RowSource {
   const text = decodeText(fileName, bytes);
   const firstCharacter = /\S/.exec(text)?.[0];
-  await onProgress(0);
 
   if (firstCharacter === undefined) {
     return { rowReaders: [] };
   }
 
   if (hasExtension(fileName, TABLE_EXTENSIONS)) {
-    return readCsv(text, dateOrder, onProgress);
+    return readCsv(text);
   }
 
   if (firstCharacter === '<') {
@@ -91,7 +85,7 @@ async function readRows(
     throw new ImportError({ code: 'damaged' }, `${fileName} cannot start with ${firstCharacter}`);
   }
 
-  return readCsv(text, dateOrder, onProgress);
+  return readCsv(text);
 }
 
 export async function parseTextFile(
@@ -100,8 +94,7 @@ export async function parseTextFile(
   dateOrder: DateOrder | undefined,
   onProgress: ProgressListener,
 ): Promise<ParsedImport> {
-  const [onReadProgress, onCollectProgress] = splitProgress(onProgress);
-  const rowSource = await readRows(fileName, bytes, dateOrder, onReadProgress);
+  await onProgress(0);
 
-  return collectRows(fileName, rowSource, onCollectProgress);
+  return collectRows(fileName, readRows(fileName, bytes), dateOrder, onProgress);
 }

@@ -4,11 +4,13 @@ import { z } from 'zod';
 import { groupInputSchema, placeInputSchema } from '../../domain/inputs';
 import { ImportError } from '../ImportError';
 import type { ImportedGroup } from '../parsedImport';
-import { toGroupName } from '../parsing/collectRows';
 import { readFeature } from '../parsing/feature';
 import { parseTimestamp, type RowSource, type SourceRow } from '../parsing/sourceRow';
+import { toGroupName } from '../parsing/textLimits';
 
 export const BACKUP_VERSION = 1;
+
+export const visitDatesSchema = z.array(z.iso.date());
 
 const versionSchema = z.object({ verdue: z.object({ version: z.number() }) });
 
@@ -36,7 +38,7 @@ const backupFeatureSchema = z.object({
     providerId: placeInputSchema.shape.providerId.optional().catch(null),
     hours: placeInputSchema.shape.hoursJson.optional().catch(null),
     savedAt: z.string(),
-    visits: z.array(z.iso.date()),
+    visits: visitDatesSchema,
   }),
 });
 

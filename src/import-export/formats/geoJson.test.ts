@@ -27,6 +27,20 @@ it.each([
   expect(skippedRows).toMatchObject([{ reason }]);
 });
 
+it('reads a last visit property', async () => {
+  const { places } = await parseFeatures(buildFeature([2, 1], { last_visit: '2026-12-22' }));
+
+  expect(places).toMatchObject([{ visitDates: ['2026-12-22'] }]);
+});
+
+it('keeps the visits of a backup that another app saved again', async () => {
+  const visits = ['2026-11-18', '2026-12-22'];
+
+  const { places } = await parseFeatures(buildFeature([2, 1], { name: 'Sur', visits }));
+
+  expect(places).toMatchObject([{ visitDates: visits }]);
+});
+
 it('does not count the brackets in a note as nesting', async () => {
   const note = `"${'['.repeat(100)}`;
 

@@ -33,6 +33,14 @@ it.each([
   expect(skippedRows).toMatchObject([{ name: 'Sur', reason }]);
 });
 
+it('reads the last visit from a column of a My Maps layer', async () => {
+  const data = '<Data name="Last visit"><value>22/12/2026</value></Data>';
+
+  const { places } = await parseKml(buildPlacemark('Sur', `<ExtendedData>${data}</ExtendedData>`));
+
+  expect(places).toMatchObject([{ visitDates: ['2026-12-22'] }]);
+});
+
 it('refuses a KMZ that holds only a network link', async () => {
   const kml = buildKml('<NetworkLink><Link><href>other.kml</href></Link></NetworkLink>');
 

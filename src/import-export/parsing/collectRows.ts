@@ -1,14 +1,9 @@
 /** Turns each row of any format into a place within the app's limits, or into a skipped row. */
 import type { Coordinates } from '../../domain/geo';
-import {
-  MAX_ADDRESS_LENGTH,
-  MAX_GROUP_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  MAX_PLACE_NAME_LENGTH,
-} from '../../domain/inputs';
+import { MAX_PLACE_NAME_LENGTH } from '../../domain/inputs';
 import { cleanText, foldText } from '../../domain/text';
-import { common } from '../../i18n/locales/en/common';
 import { getFileStem } from '../fileNames';
+import type { DateOrder } from '../ImportError';
 import type {
   ImportedGroup,
   ImportedPlace,
@@ -16,32 +11,17 @@ import type {
   RowOrigin,
   SkippedRow,
 } from '../parsedImport';
-import { forEachInBatches, type ProgressListener } from '../progress';
+import { forEachInBatches, splitProgress, type ProgressListener } from '../progress';
 import { assertCount } from '../sizeLimits';
+import { DateColumn } from './dateColumn';
 import { isValidPosition } from './position';
-import { joinParagraphs, type RowSource, type SourceRow } from './sourceRow';
+import type { RowSource, SourceRow } from './sourceRow';
+import { shortenPlaceTexts, shortenText, toGroupName } from './textLimits';
 
 const COORDINATE_NAME_DECIMALS = 5;
-const MAX_UNITS_PER_CODE_POINT = 2;
-
-/** `maxLength` counts code points. */
-export function shortenText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) {
-    return text;
-  }
-
-  const characters = Array.from(text.slice(0, (maxLength + 1) * MAX_UNITS_PER_CODE_POINT));
-  const start = characters.slice(0, maxLength - 1).join('');
-
-  return characters.length <= maxLength ? text : `${start.trimEnd()}…`;
-}
 
 function formatCoordinates({ lat, lng }: Coordinates): string {
   return [lat, lng].map((degrees) => Number(degrees.toFixed(COORDINATE_NAME_DECIMALS))).join(', ');
-}
-
-export function toGroupName(text: string): string {
-  return shortenText(cleanText(text) || common.groupNames.default, MAX_GROUP_NAME_LENGTH);
 }
 
 function resolveGroup({ group }: SourceRow, fileName: string): ImportedGroup {
@@ -58,34 +38,13 @@ function getRowName(row: SourceRow): string {
   return cleanText(row.name ?? '') || cleanText(row.address ?? '');
 }
 
-function fitTexts(
-  row: SourceRow,
-  position: Coordinates,
-): Pick<ImportedPlace, 'name' | 'address' | 'note' | 'shortenedText'> {
-  const fullName = getRowName(row) || formatCoordinates(position);
-  const name = shortenText(fullName, MAX_PLACE_NAME_LENGTH);
-  const isNameShortened = name !== fullName;
-
-  const fullAddress = cleanText(row.address ?? '');
-  const fullNote = joinParagraphs([isNameShortened ? fullName : null, cleanText(row.note ?? '')]);
-  const address = shortenText(fullAddress, MAX_ADDRESS_LENGTH);
-  const note = shortenText(fullNote, MAX_NOTE_LENGTH);
-  const texts = { name, address: address || null, note: note || null };
-
-  if (address !== fullAddress || note !== fullNote) {
-    return { ...texts, shortenedText: 'details' };
-  }
-
-  return { ...texts, shortenedText: isNameShortened ? 'name' : null };
-}
-
 function createImportedPlace(
   row: SourceRow,
   position: Coordinates,
   origin: RowOrigin,
 ): ImportedPlace {
   return {
-    ...fitTexts(row, position),
+    ...shortenPlaceTexts(getRowName(row) || formatCoordinates(position), row),
     ...position,
     origin,
     group: resolveGroup(row, origin.fileName),
@@ -105,19 +64,43 @@ function createSkippedRow(row: SourceRow, origin: RowOrigin): SkippedRow {
   };
 }
 
+/** `dates` is null when the row's last visit is not a date. */
+function addLastVisit(row: SourceRow, dates: string[] | null): SourceRow {
+  return dates
+    ? { ...row, visitDates: [...(row.visitDates ?? []), ...dates] }
+    : { ...row, skipReason: 'invalidDate' };
+}
+
 export async function collectRows(
   fileName: string,
   { rowReaders, groups = [] }: RowSource,
+  dateOrder: DateOrder | undefined,
   onProgress: ProgressListener,
 ): Promise<ParsedImport> {
   assertCount('tooManyRows', rowReaders.length);
 
+  const [onReadProgress, onConvertProgress] = splitProgress(onProgress);
+  const sourceRows: SourceRow[] = [];
+  const dateColumn = new DateColumn(dateOrder);
+
+  await forEachInBatches(rowReaders, onReadProgress, (readRow) => {
+    const sourceRow = readRow();
+    sourceRows.push(sourceRow);
+
+    if (!sourceRow.skipReason) {
+      dateColumn.addCell(sourceRow.lastVisitText ?? '');
+    }
+  });
+
   const places: ImportedPlace[] = [];
   const skippedRows: SkippedRow[] = [];
 
-  await forEachInBatches(rowReaders, onProgress, (readRow, index) => {
-    const row = readRow();
-    const origin = { fileName, rowNumber: row.rowNumber ?? index + 1 };
+  await forEachInBatches(sourceRows, onConvertProgress, (sourceRow, index) => {
+    const { rowNumber = index + 1, lastVisitText = '' } = sourceRow;
+    const origin = { fileName, rowNumber };
+    const row = sourceRow.skipReason
+      ? sourceRow
+      : addLastVisit(sourceRow, dateColumn.readCell(lastVisitText, rowNumber));
 
     if (!row.skipReason && row.position && isValidPosition(row.position)) {
       places.push(createImportedPlace(row, row.position, origin));

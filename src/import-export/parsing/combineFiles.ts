@@ -3,8 +3,8 @@ import { PlaceIndex } from '../../domain/placeMatching';
 import { foldText } from '../../domain/text';
 import type { ImportedGroup, ImportedPlace, ParsedImport } from '../parsedImport';
 import { forEachInBatches, type ProgressListener } from '../progress';
-import { shortenText } from './collectRows';
 import { joinParagraphs } from './sourceRow';
+import { shortenText } from './textLimits';
 
 function getNamesKey({ places, skippedRows }: ParsedImport): string {
   return [...places, ...skippedRows]

@@ -24,7 +24,7 @@ export interface CsvRow {
 
 export interface CsvTable {
   columns: Columns;
-  columnCount: number;
+  labels: string[];
   rows: CsvRow[];
 }
 
@@ -98,5 +98,5 @@ export function parseCsvTable(fileText: string): CsvTable {
     },
   });
 
-  return { columns: header.columns, columnCount: header.labels.length, rows };
+  return { columns: header.columns, labels: header.labels, rows };
 }

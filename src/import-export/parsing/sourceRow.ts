@@ -15,6 +15,8 @@ export interface SourceRow extends OptionalFields {
   position?: Coordinates | null;
   /** A name, or a backup's group. Without either, the group is named after the file. */
   group?: string | ImportedGroup;
+  /** As the file spells it. Its order of day and month can depend on the other rows. */
+  lastVisitText?: string;
   /** Defaults to the row's index plus one. */
   rowNumber?: number;
   skipReason?: SkipReason;
@@ -41,6 +43,7 @@ export function mapFieldsToRow(fields: FieldTexts): SourceRow {
     address: toSingleLine(fields.address),
     note: joinParagraphs([fields.note, fields.comment]),
     group: toSingleLine(fields.group),
+    lastVisitText: fields.lastVisit,
     position: choosePosition([
       parsePosition(fields.latitude, fields.longitude),
       parsePositionPair(fields.position),
