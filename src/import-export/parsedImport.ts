@@ -34,6 +34,7 @@ export type SkipReason =
   | 'futureDate'
   | 'extraCells'
   | 'duplicate'
+  | 'review'
   | 'unreadableRow'
   | 'unreadableFile';
 

@@ -15,6 +15,13 @@ it.each([
   ['a line break in a name', 'name,lat,lon,group\n"Café\nSur",-34.91,-56.16,Lunch'],
   ['one coordinates column', 'name,coordinates,group\nCafé Sur,"-34.91, -56.16",Lunch'],
   ['a WKT column', 'WKT,name,group\nPOINT (-56.16 -34.91),Café Sur,Lunch'],
+  ['a URL as the coordinates', 'name,gps,group\nCafé Sur,"geo:-34.91,-56.16",Lunch'],
+  ['coordinates as the location', 'name,location,group\nCafé Sur,"-34.91, -56.16",Lunch'],
+  ['the name as the location', 'location,lat,lng,group\nCafé Sur,-34.91,-56.16,Lunch'],
+  ['two URL columns', 'name;url;Google Maps;group\nCafé Sur;sur.example;geo:-34.91,-56.16;Lunch'],
+  ['a restaurant name column', 'Restaurant Name,Lat,Long,Group\nCafé Sur,-34.91,-56.16,Lunch'],
+  ['a Spanish header', 'Nombre;Latitud;Longitud;Categoría\nCafé Sur;-34,91;-56,16;Lunch'],
+  ['a Japanese header', 'タイトル,緯度,経度,グループ\nCafé Sur,-34.91,-56.16,Lunch'],
 ])('reads a spreadsheet with %s', async (_, text) => {
   expect(await parseCsv(text)).toMatchObject({
     places: [{ name: 'Café Sur', lat: -34.91, lng: -56.16, group: { name: 'Lunch' } }],
@@ -30,6 +37,18 @@ it('reads the address, note and last visit', async () => {
   expect(places).toMatchObject([
     { address: '4 Elm Row', note: 'Soup', visitDates: ['2026-12-22'] },
   ]);
+});
+
+it('reads a quoted cell that follows a space', async () => {
+  const { places } = await parseCsv('name, lat, lng, address, note\nSur, 1, 2, "4 Elm Row, Leith"');
+
+  expect(places).toMatchObject([{ address: '4 Elm Row, Leith', note: null }]);
+});
+
+it('keeps the quotes of a cell that only starts with a quotation', async () => {
+  const { places } = await parseCsv('name, lat, lng, note\nSur, 1, 2, "Best" soup');
+
+  expect(places).toMatchObject([{ note: '"Best" soup' }]);
 });
 
 it('names the group of a Takeout list after its file', async () => {

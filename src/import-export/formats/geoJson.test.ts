@@ -27,6 +27,12 @@ it.each([
   expect(skippedRows).toMatchObject([{ reason }]);
 });
 
+it('takes the title when the name is empty', async () => {
+  const { places } = await parseFeatures(buildFeature([2, 1], { name: null, title: 'Sur' }));
+
+  expect(places).toMatchObject([{ name: 'Sur' }]);
+});
+
 it('reads a last visit property', async () => {
   const { places } = await parseFeatures(buildFeature([2, 1], { last_visit: '2026-12-22' }));
 
@@ -66,6 +72,14 @@ describe('Google Takeout', () => {
     const { places } = await parseFeatures(savedPlace);
 
     expect(places).toMatchObject([{ savedAt: Date.UTC(2025, 1, 1, 8), visitDates: [] }]);
+  });
+
+  it('lists a review as skipped', async () => {
+    const properties = { ...savedPlace.properties, five_star_rating_published: 1 };
+
+    const { skippedRows } = await parseFeatures({ ...savedPlace, properties });
+
+    expect(skippedRows).toMatchObject([{ name: 'Sur', reason: 'review' }]);
   });
 
   it('reads the older shape', async () => {

@@ -22,6 +22,12 @@ it('reads an OsmAnd favorite', async () => {
   ]);
 });
 
+it('converts a description in HTML to plain text', async () => {
+  const { places } = await parseGpx('<wpt lat="1" lon="2"><desc>Buns&lt;br&gt;Cash</desc></wpt>');
+
+  expect(places).toMatchObject([{ note: 'Buns\nCash' }]);
+});
+
 it('reads decimal commas', async () => {
   const { places } = await parseGpx('<wpt lat="59,33" lon="18,07"><name>Söder</name></wpt>');
 

@@ -4,6 +4,7 @@ import type { Document, Element } from '@xmldom/xmldom';
 
 import { readFeature, type FeatureProperties } from '../parsing/feature';
 import { toText } from '../parsing/fieldLabels';
+import { convertHtmlToText } from '../parsing/htmlText';
 import { isValidPosition, parsePosition } from '../parsing/position';
 import { parseTimestamp, type RowSource, type SourceRow } from '../parsing/sourceRow';
 
@@ -21,8 +22,12 @@ function normalizeWaypoint(waypoint: Element): void {
   waypoint.setAttribute('lon', String(lng));
 }
 
-function mapGpxFields(properties: FeatureProperties): SourceRow {
-  return { address: toText(properties.osmand_address), savedAt: parseTimestamp(properties.time) };
+function mapGpxFields(properties: FeatureProperties, row: SourceRow): SourceRow {
+  return {
+    address: toText(properties.osmand_address),
+    note: convertHtmlToText(row.note ?? ''),
+    savedAt: parseTimestamp(properties.time),
+  };
 }
 
 export function readGpx(document: Document): RowSource {

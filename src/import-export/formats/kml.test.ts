@@ -27,6 +27,7 @@ it.each([
 it.each([
   ['only an address', '<address>4 Elm Row</address>', 'needsPosition'],
   ['a line', '<LineString><coordinates>1,2 3,4</coordinates></LineString>', 'notAPoint'],
+  ['decimal commas', '<Point><coordinates>9,19,45,46</coordinates></Point>', 'needsPosition'],
 ])('lists a placemark with %s as skipped', async (_, children, reason) => {
   const { skippedRows } = await parseKml(`<Placemark><name>Sur</name>${children}</Placemark>`);
 
@@ -39,6 +40,12 @@ it('reads the last visit from a column of a My Maps layer', async () => {
   const { places } = await parseKml(buildPlacemark('Sur', `<ExtendedData>${data}</ExtendedData>`));
 
   expect(places).toMatchObject([{ visitDates: ['2026-12-22'] }]);
+});
+
+it('accepts an element whose gx prefix is not declared', async () => {
+  const { places } = await parseKml(buildPlacemark('Sur', '<gx:drawOrder>1</gx:drawOrder>'));
+
+  expect(places).toMatchObject([{ name: 'Sur' }]);
 });
 
 it('refuses a KMZ that holds only a network link', async () => {

@@ -1,6 +1,6 @@
 /** KML from Google My Maps, Google Earth and Organic Maps. */
 import { kmlWithFolders, type Folder } from '@tmcw/togeojson';
-import type { Document } from '@xmldom/xmldom';
+import type { Document, Element } from '@xmldom/xmldom';
 import { z } from 'zod';
 
 import { ImportError } from '../ImportError';
@@ -8,6 +8,9 @@ import { readFeature } from '../parsing/feature';
 import { toText } from '../parsing/fieldLabels';
 import { convertHtmlToText } from '../parsing/htmlText';
 import type { RowSource, SourceRow } from '../parsing/sourceRow';
+
+/** Longitude, latitude and altitude. */
+const MAX_COORDINATE_COUNT = 3;
 
 /** togeojson wraps a description that the file holds as CDATA. */
 const descriptionSchema = z
@@ -38,6 +41,16 @@ function readDocumentName(document: Document): string {
   return toText(Array.from(children).find(({ nodeName }) => nodeName === 'name')?.textContent);
 }
 
+/** togeojson would read `9,19,45,46`, which has decimal commas, as the position 9,19. */
+function clearAmbiguousCoordinates(point: Element): void {
+  const element = point.getElementsByTagName('coordinates').item(0);
+  const coordinates = toText(element?.textContent).split(',').filter(Boolean);
+
+  if (element && coordinates.length > MAX_COORDINATE_COUNT) {
+    element.textContent = '';
+  }
+}
+
 function hasElement(document: Document, tagName: string): boolean {
   return document.getElementsByTagName(tagName).length > 0;
 }
@@ -46,6 +59,8 @@ export function readKml(document: Document): RowSource {
   if (hasElement(document, 'NetworkLink') && !hasElement(document, 'Placemark')) {
     throw new ImportError({ code: 'networkLink' }, 'document has a NetworkLink and no Placemark');
   }
+
+  Array.from(document.getElementsByTagName('Point')).forEach(clearAmbiguousCoordinates);
 
   return {
     rowReaders: listRowReaders(kmlWithFolders(document).children, readDocumentName(document)),

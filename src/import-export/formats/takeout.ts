@@ -3,10 +3,13 @@ import { z } from 'zod';
 
 import type { FeatureProperties } from '../parsing/feature';
 import { readObjectFields } from '../parsing/fieldLabels';
-import { parsePositionPair } from '../parsing/position';
+import { parsePositionText } from '../parsing/position';
 import { mapFieldsToRow, parseTimestamp, type SourceRow } from '../parsing/sourceRow';
 
 const olderLocationSchema = z.object({ 'Geo Coordinates': z.unknown().optional() }).catch({});
+
+/** Takeout puts Reviews.json, which has the same shape, beside the saved places. */
+const REVIEW_PROPERTIES = ['five_star_rating_published', 'review_text_published', 'Star Rating'];
 
 export function isTakeoutFeature(properties: FeatureProperties): boolean {
   return 'google_maps_url' in properties || 'Google Maps URL' in properties;
@@ -16,7 +19,7 @@ export function isTakeoutFeature(properties: FeatureProperties): boolean {
 function readNameFromUrl(url = ''): string {
   const query = new URLSearchParams(url.split('?')[1]).get('q') ?? '';
 
-  return parsePositionPair(query) ? '' : query;
+  return parsePositionText(query) ? '' : query;
 }
 
 export function mapTakeoutFields(properties: FeatureProperties): SourceRow {
@@ -32,5 +35,6 @@ export function mapTakeoutFields(properties: FeatureProperties): SourceRow {
     // `Comment` is Google's own remark that a location is missing, not the user's note.
     ...mapFieldsToRow({ ...fields, name, comment: '' }),
     savedAt: parseTimestamp(properties.date ?? properties.Published),
+    skipReason: REVIEW_PROPERTIES.some((key) => key in properties) ? 'review' : undefined,
   };
 }

@@ -77,13 +77,23 @@ function assertQuotesBalanced(errors: readonly ParseError[], rowNumber: number):
   }
 }
 
+/** Papa Parse reads a quote after a space as text, and would split the hand-typed `a, "b, c"`. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(
+    `(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")(?= *(?:[${delimiter}\\n]|$))`,
+    'g',
+  );
+
+  return text.replace(quotedCell, '$1$2');
+}
+
 export function parseCsvTable(fileText: string): CsvTable {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   const rows: CsvRow[] = [];
   let rowNumber = 0;
 
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, header.delimiter), {
     delimiter: header.delimiter,
     // Fast mode splits every line before the first step, so the row limit could not stop it.
     fastMode: false,

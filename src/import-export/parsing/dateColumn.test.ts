@@ -16,6 +16,7 @@ it.each([
   '22.12.2026',
   '22 Dec 2026',
   '22-Dec-26',
+  'Dec 22, 26',
   'December 22nd, 2026',
   'Tuesday, 22 December 2026',
   '2026年12月22日',
@@ -29,11 +30,20 @@ it.each([
   expect(places).toMatchObject([{ visitDates: ['2026-12-22'] }]);
 });
 
-it.each(['', '-', 'Never', 'n/a'])('reads "%s" as no visit', async (cell) => {
-  const { places } = await parseDates([cell]);
+it('reads the British abbreviation of September', async () => {
+  const { places } = await parseDates(['5 Sept 2026']);
 
-  expect(places).toMatchObject([{ visitDates: [] }]);
+  expect(places).toMatchObject([{ visitDates: ['2026-09-05'] }]);
 });
+
+it.each(['', '-', 'Never', 'Never visited', 'Not yet', 'n/a'])(
+  'reads "%s" as no visit',
+  async (cell) => {
+    const { places } = await parseDates([cell]);
+
+    expect(places).toMatchObject([{ visitDates: [] }]);
+  },
+);
 
 it.each(['last spring', '2026-02-30', '2026', '0026-01-05'])(
   'skips a row dated %s',

@@ -1,4 +1,4 @@
-/** Reads a spreadsheet's dates, whose order of day, month and year the file does not state. */
+/** Reads a file's visit dates, whose order of day, month and year the file does not state. */
 import moment from 'moment';
 
 import { addDays } from '../../domain/calendarDate';
@@ -16,6 +16,7 @@ const UNAMBIGUOUS_FORMATS = [
   'MMM DD YYYY',
   'MMMM DD YYYY',
   'DD MMM YY',
+  'MMM DD YY',
 ];
 const FORMATS_BY_ORDER: Record<DateOrder, string[]> = {
   dayFirst: ['DD MM YYYY', 'DD MM YY'],
@@ -25,8 +26,10 @@ const FORMATS_BY_ORDER: Record<DateOrder, string[]> = {
 
 const MAX_DATE_LENGTH = 60;
 const MIN_YEAR = 1900;
-const NO_DATE = /^(?:[-–—?]*|never|none|null|nan|#?n\/?a)$/i;
+const NO_DATE = /^(?:[-–—?]*|never(?: visited)?|not (?:yet|visited)|no|none|null|nan|#?n\/?a)$/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
+/** British spreadsheets write `Sept`, which moment does not know. */
+const SEPTEMBER_ABBREVIATION = /\bsept\b/;
 const TIME_OF_DAY = /[t\s]\d{1,2}:\d{2}.*$/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b/i;
 const SEPARATORS = /[\s,./年月日-]+/g;
@@ -54,6 +57,7 @@ function normalizeDateText(text: string): string {
   return (serialNumber ? addDays(SERIAL_EPOCH, Number(serialNumber)) : foldText(text))
     .slice(0, MAX_DATE_LENGTH)
     .replace(WEEKDAY, '')
+    .replace(SEPTEMBER_ABBREVIATION, 'sep')
     .replace(TIME_OF_DAY, '')
     .replace(ORDINAL_SUFFIX, '$1')
     .replace(SEPARATORS, ' ')

@@ -1,19 +1,31 @@
 /** Recognizes the labels of CSV columns and GeoJSON properties. */
 import { cleanText, foldText } from '../../domain/text';
 
-/** Folded, without spaces or punctuation, and in order of preference. */
+/** In order of preference. Case, accents, spaces and punctuation do not matter. */
 const LABELS_BY_FIELD = {
-  name: 'name placename title place businessname locationname restaurant venue nombre nom nome titel titre titulo',
-  latitude: 'latitude lat latitud breitengrad breite y',
-  longitude: 'longitude lng lon long longitud langengrad lange x',
-  position: 'coordinates coords latlng latlon latlong position gps wkt location',
-  url: 'url googlemapsurl mapsurl link googlemapslink maplink',
-  group: 'group groupname list listname category folder collection tag type grupo groupe gruppe',
-  address: 'address fulladdress streetaddress addr adresse direccion',
-  note: 'note notes description desc memo remarks nota notas notiz',
-  comment: 'comment comments usercomment cmt comentario commentaire kommentar',
-  lastVisit:
-    'lastvisit lastvisited lastvisitdate lastvisitedon dateoflastvisit visitdate datevisited visitedon',
+  name: `name, place name, title, business name, location name, restaurant name, venue name,
+    shop name, store name, place, restaurant, venue, shop, store, spot,
+    nombre, nom, nome, naam, titel, titre, título, titolo, название, タイトル, 名前, 店名`,
+  latitude: 'latitude, lat, latitud, latitudine, breitengrad, breite, широта, 緯度, y',
+  longitude:
+    'longitude, lng, lon, long, longitud, longitudine, längengrad, länge, долгота, 経度, x',
+  position: `coordinates, coords, lat lng, lat lon, lat long, gps coordinates, position, gps, wkt,
+    coordenadas, coordonnées, koordinaten`,
+  // Coordinates in some files, and an address in others.
+  location: 'location',
+  url: `google maps url, google maps link, google maps, maps url, maps link, map url, map link,
+    url, link`,
+  group: `group, group name, list, list name, category, folder, collection, tag, type,
+    grupo, groupe, gruppe, categoría, catégorie, kategorie, группа, グループ, カテゴリ`,
+  address: `address, full address, street address, addr,
+    adresse, dirección, indirizzo, endereço, adres, адрес, 住所`,
+  note: `note, notes, description, desc, memo, remarks,
+    nota, notas, notiz, notizen, notitie, заметка, メモ`,
+  comment: `comment, comments, user comment, cmt,
+    comentario, comentarios, commentaire, kommentar, комментарий, コメント`,
+  lastVisit: `last visit, last visited, last visit date, last visited date, last visited on,
+    date of last visit, date last visited, visit date, date visited, visited on,
+    última visita, dernière visite, letzter besuch, 最終訪問日`,
 };
 
 export type Field = keyof typeof LABELS_BY_FIELD;
@@ -23,17 +35,22 @@ export type FieldTexts = Partial<Record<Field, string>>;
 const MAX_LABEL_LENGTH = 60;
 const UNITS_AND_PUNCTUATION = /\(.*\)|\[.*\]|[\s_.,:/*#?"°-]/g;
 
-const FIELDS_BY_LABEL = new Map(
+function toLabelKey(label: string): string {
+  return foldText(label.slice(0, MAX_LABEL_LENGTH)).replace(UNITS_AND_PUNCTUATION, '');
+}
+
+const FIELDS_BY_LABEL_KEY = new Map(
   Object.entries(LABELS_BY_FIELD).flatMap(([field, labels]) =>
-    labels.split(' ').map((label, rank) => [label, { field: field as Field, rank }] as const),
+    labels
+      .split(',')
+      .map((label, rank) => [toLabelKey(label), { field: field as Field, rank }] as const),
   ),
 );
 
 /** Returns the index in `labels` of each field that is present. */
 export function findColumns(labels: readonly string[]): Columns {
   const matches = labels.flatMap((label, index) => {
-    const key = foldText(label.slice(0, MAX_LABEL_LENGTH)).replace(UNITS_AND_PUNCTUATION, '');
-    const match = FIELDS_BY_LABEL.get(key);
+    const match = FIELDS_BY_LABEL_KEY.get(toLabelKey(label));
 
     return match ? [{ ...match, index }] : [];
   });
@@ -63,10 +80,15 @@ export function readFields(columns: Columns, values: readonly unknown[]): FieldT
   return fields;
 }
 
+/** An empty property does not hide a synonym that has a value. */
 export function readObjectFields(object: unknown): FieldTexts {
   if (typeof object !== 'object' || object === null) {
     return {};
   }
 
-  return readFields(findColumns(Object.keys(object)), Object.values(object));
+  const filledProperties = Object.fromEntries(
+    Object.entries(object).filter(([, value]) => toText(value) !== ''),
+  );
+
+  return readFields(findColumns(Object.keys(filledProperties)), Object.values(filledProperties));
 }

@@ -1,4 +1,4 @@
-import { parsePosition, parsePositionPair, parseUrlPosition } from './position';
+import { parsePosition, parsePositionText } from './position';
 
 it.each([
   '-34.91',
@@ -25,7 +25,7 @@ it('accepts a position on the equator', () => {
 });
 
 it('reads no position from an address', () => {
-  expect(parsePositionPair('12 Elm Row, Leith')).toBeNull();
+  expect(parsePositionText('12 Elm Row, Leith')).toBeNull();
 });
 
 it.each([
@@ -34,16 +34,17 @@ it.each([
   'https://www.google.com/maps/search/42.3,+-71.12',
   'https://www.google.com/maps/place/Sur/@42.3,-71.12,17z',
   'geo:42.3,-71.12',
-])('reads the position in %s', (url) => {
-  expect(parseUrlPosition(url)).toEqual({ lat: 42.3, lng: -71.12 });
+  '(42.3, -71.12)',
+])('reads the position in %s', (text) => {
+  expect(parsePositionText(text)).toEqual({ lat: 42.3, lng: -71.12 });
 });
 
 it('prefers the position of the place to the center of the viewport', () => {
   const url = 'https://www.google.com/maps/place/Sur/@42.0,-71.0,15z/data=!8m2!3d42.3!4d-71.12';
 
-  expect(parseUrlPosition(url)).toEqual({ lat: 42.3, lng: -71.12 });
+  expect(parsePositionText(url)).toEqual({ lat: 42.3, lng: -71.12 });
 });
 
 it('reads no position from a query that is a street address', () => {
-  expect(parseUrlPosition('https://maps.google.com/?q=12,+5th+Avenue')).toBeNull();
+  expect(parsePositionText('https://maps.google.com/?q=12,+5th+Avenue')).toBeNull();
 });

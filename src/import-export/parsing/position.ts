@@ -9,6 +9,7 @@ const DECIMAL = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:E[+-]?\d+)?$/;
 const SEXAGESIMAL = /^([NSEW+-]?)([\d.]+)(?:°(?:([\d.]+)['′](?:([\d.]+)["”'′]{1,2})?)?)?([NSEW]?)$/;
 const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
 const DIGIT = /[\d０-９]/;
+const ENCLOSING_PARENTHESES = /^\(([^()]*)\)$/;
 const WKT_POINT = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
 
 /** Tried in order, so that a comma is a decimal mark when anything else separates the pair. */
@@ -63,26 +64,32 @@ export function parsePosition(latitudeText = '', longitudeText = ''): Coordinate
   return !hasDigits || (lat === 0 && lng === 0) ? null : { lat, lng };
 }
 
-/** Reads `latitude, longitude` and WKT's `POINT (longitude latitude)`. */
-export function parsePositionPair(text = ''): Coordinates | null {
+function parsePositionPair(text: string): Coordinates | null {
   const point = WKT_POINT.exec(text);
 
   if (point) {
     return parsePosition(point[2], point[1]);
   }
 
-  const pair = PAIR_SEPARATORS.map((separator) => text.split(separator)).find(
+  // Google Maps on a phone copies a position as `(latitude, longitude)`.
+  const pairText = text.replace(ENCLOSING_PARENTHESES, '$1');
+  const pair = PAIR_SEPARATORS.map((separator) => pairText.split(separator)).find(
     (parts) => parts.length === 2 && !parts.map(parseDegrees).includes(NaN),
   );
 
   return pair ? parsePosition(pair[0], pair[1]) : null;
 }
 
-export function parseUrlPosition(url = ''): Coordinates | null {
+function parseUrlPosition(url: string): Coordinates | null {
   const unescapedUrl = url.replace(ESCAPED_URL_PUNCTUATION, decodeURIComponent);
   const match = URL_PATTERNS.map((pattern) => pattern.exec(unescapedUrl)).find(Boolean);
 
   return match ? parsePosition(match[1], match[2]) : null;
+}
+
+/** Reads `latitude, longitude`, WKT's `POINT (longitude latitude)` and a map's URL. */
+export function parsePositionText(text = ''): Coordinates | null {
+  return text === '' ? null : (parsePositionPair(text) ?? parseUrlPosition(text));
 }
 
 export function isValidPosition(position: Coordinates): boolean {

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../domain/geo';
 import type { ImportedGroup, ImportedPlace, SkipReason } from '../parsedImport';
 import type { FieldTexts } from './fieldLabels';
-import { choosePosition, parsePosition, parsePositionPair, parseUrlPosition } from './position';
+import { choosePosition, parsePosition, parsePositionText } from './position';
 
 type OptionalFields = Partial<
   Pick<
@@ -38,16 +38,20 @@ function toSingleLine(text = ''): string {
 }
 
 export function mapFieldsToRow(fields: FieldTexts): SourceRow {
+  const locationPosition = parsePositionText(fields.location);
+  const locationAddress = locationPosition ? '' : fields.location;
+
   return {
     name: toSingleLine(fields.name),
-    address: toSingleLine(fields.address),
+    address: toSingleLine(fields.address || locationAddress),
     note: joinParagraphs([fields.note, fields.comment]),
     group: toSingleLine(fields.group),
     lastVisitText: fields.lastVisit,
     position: choosePosition([
       parsePosition(fields.latitude, fields.longitude),
-      parsePositionPair(fields.position),
-      parseUrlPosition(fields.url),
+      parsePositionText(fields.position),
+      locationPosition,
+      parsePositionText(fields.url),
     ]),
   };
 }

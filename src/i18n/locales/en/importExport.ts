@@ -98,6 +98,7 @@ export const importExport = {
       futureDate: 'Last visit is in the future',
       extraCells: 'More cells than the header has',
       duplicate: 'Listed twice, so joined with the first',
+      review: 'A review, not a saved place',
       unreadableRow: 'Could not be read',
       unreadableFile: 'No places read. Unpack it and choose it by itself.',
     },
