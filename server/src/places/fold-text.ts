@@ -1,4 +1,5 @@
 const APOSTROPHES = /[‘’ʻʼ`´′]/g;
+const WORD_SEPARATORS = /[.,:;!?\p{Dash}]/gu;
 
 // Only marks that people omit when typing: accents, Arabic and Hebrew vowel points, and emoji
 // variation selectors. The marks of Devanagari, Thai and kana distinguish words, so they stay.
@@ -30,7 +31,7 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
-/** Removes case and accents. PostgreSQL's lower() would depend on the database's locale. */
+/** Removes case, accents and punctuation. PostgreSQL's lower() would depend on the database's locale. */
 export function foldText(text: string): string {
   const foldedText = text
     .replace(APOSTROPHES, "'")
@@ -39,6 +40,7 @@ export function foldText(text: string): string {
     .replace(OPTIONAL_MARKS, '')
     .replace(/\P{ASCII}/gu, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .normalize('NFC')
+    .replace(WORD_SEPARATORS, ' ')
     .replace(SYLLABIC_CHARACTERS, ' $& ');
 
   return collapseWhitespace(foldedText);

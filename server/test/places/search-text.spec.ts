@@ -19,6 +19,10 @@ const MATCHES = [
   ['\\', 'Back\\Room'],
   ["o'neill", 'O’Neill'],
   ['oneill', 'O’Neill'],
+  ['st john', 'St. John'],
+  ['chao now', 'Chao! Now'],
+  ['prêt-à-manger', 'Pret A Manger'],
+  ['pizza express', 'PizzaExpress'],
   ['  1000   lakes ', '1000 Lakes'],
 ];
 const NAMES = [...new Set(MATCHES.map(([, name]) => name))];

@@ -10,6 +10,7 @@ const MAX_ADDRESS_LENGTH = 200;
 // The location index stores this text, and needs several entries to fit in an 8 kB page.
 const MAX_SEARCH_NAME_LENGTH = 500;
 const SEARCHABLE_NAME_KEYS = ['name', 'name:en', 'int_name', 'alt_name'];
+const CAMEL_CASE_BOUNDARY = /(?<=\p{Ll})(?=\p{Lu})/gu;
 
 export function isPlaceOrAddress(tags: OsmTags): boolean {
   return isPlace(tags) || formatAddress(tags) !== null;
@@ -43,7 +44,9 @@ function isPlace(tags: OsmTags): boolean {
 
 /** One name a line. A folded query has no line break, so it never matches across two names. */
 function buildSearchName(tags: OsmTags): string {
-  const names = SEARCHABLE_NAME_KEYS.flatMap((key) => tags[key] ?? []).map(foldText);
+  const names = SEARCHABLE_NAME_KEYS.flatMap((key) => tags[key] ?? [])
+    .flatMap((name) => [name, name.replace(CAMEL_CASE_BOUNDARY, ' ')])
+    .map(foldText);
   const namesWithoutApostrophes = names.map((name) => name.replaceAll("'", ''));
   const searchName = [...new Set([...names, ...namesWithoutApostrophes])].join('\n');
 
