@@ -22,6 +22,7 @@ function createSkippedFile(path: string): ParsedImport {
     groups: [],
     places: [],
     skippedRows: [{ origin, name: fileName, reason: 'unreadableFile' }],
+    ignoredColumns: [],
   };
 }
 

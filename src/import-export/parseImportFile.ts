@@ -27,7 +27,8 @@ export async function parseImportFile(
   const files = isZipArchive(bytes)
     ? await parseArchive(bytes, dateOrder, onParseProgress)
     : [await parseTextFile(fileName, bytes, dateOrder, onParseProgress)];
-  const { groups, places, skippedRows } = await combineFiles(files, onCombineProgress);
+  const parsed = await combineFiles(files, onCombineProgress);
+  const { groups, places, skippedRows } = parsed;
 
   assertCount('tooManyGroups', groups.filter(({ sourceId }) => sourceId === null).length);
 
@@ -35,5 +36,5 @@ export async function parseImportFile(
     throw new ImportError({ code: 'noPlaces' }, `${fileName} has no rows`);
   }
 
-  return { groups, places, skippedRows };
+  return parsed;
 }

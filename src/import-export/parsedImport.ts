@@ -50,4 +50,6 @@ export interface ParsedImport {
   groups: ImportedGroup[];
   places: ImportedPlace[];
   skippedRows: SkippedRow[];
+  /** The labels of the spreadsheet columns that hold values and are not imported. */
+  ignoredColumns: string[];
 }

@@ -43,6 +43,7 @@ test('export: a backup in several files', async ({ page }) => {
 });
 
 for (const [scenario, heading] of [
+  ['import-unknown-columns', 'Lunch spots.csv'],
   ['import-progress', 'Reading your file'],
   ['import-unreadable', 'Save this file as UTF-8'],
   ['import-ambiguous-date', 'Which date is 03/04/2025?'],

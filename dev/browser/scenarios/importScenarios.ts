@@ -54,6 +54,14 @@ export const importScenarios: Scenario[] = [
     'new, saved and skipped rows',
     createPickedFile('Favorites.csv', FAVORITES),
   ),
+  createImportScenario(
+    'import-unknown-columns',
+    'columns that are left out',
+    createPickedFile(
+      'Lunch spots.csv',
+      'Name,Lat,Lng,Cuisine,Price\nWok de Barrio,-34.9051,-56.1674,Thai,$$',
+    ),
+  ),
   createImportScenario('import-progress', 'a file that never finishes loading', {
     ...createPickedFile('Takeout.zip', ''),
     readBytes: () => new Promise(() => undefined),

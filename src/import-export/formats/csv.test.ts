@@ -51,6 +51,12 @@ it('keeps the quotes of a cell that only starts with a quotation', async () => {
   expect(places).toMatchObject([{ note: '"Best" soup' }]);
 });
 
+it('lists the unknown columns that hold values', async () => {
+  const { ignoredColumns } = await parseCsv('name,Visited,lat,lng,Price\nSur,2026-12-22,1,2,');
+
+  expect(ignoredColumns).toEqual(['Visited']);
+});
+
 it('names the group of a Takeout list after its file', async () => {
   const text =
     'Title,Note,URL,Tags,Comment\nSur,,"https://www.google.com/maps/search/1.5,2.5",Hot,';

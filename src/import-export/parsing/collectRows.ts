@@ -73,7 +73,7 @@ function addLastVisit(row: SourceRow, dates: string[] | null): SourceRow {
 
 export async function collectRows(
   fileName: string,
-  { rowReaders, groups = [] }: RowSource,
+  { rowReaders, groups = [], ignoredColumns = [] }: RowSource,
   dateOrder: DateOrder | undefined,
   onProgress: ProgressListener,
 ): Promise<ParsedImport> {
@@ -109,5 +109,5 @@ export async function collectRows(
     }
   });
 
-  return { groups, places, skippedRows };
+  return { groups, places, skippedRows, ignoredColumns };
 }

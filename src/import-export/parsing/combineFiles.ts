@@ -37,6 +37,17 @@ function mergeDuplicate(place: ImportedPlace, duplicate: ImportedPlace): void {
   }
 }
 
+/** The first spelling of a group's name is kept. */
+function listDistinctGroups(groups: ImportedGroup[]): ImportedGroup[] {
+  const groupsByKey = new Map<string, ImportedGroup>();
+
+  for (const group of groups) {
+    groupsByKey.set(group.key, groupsByKey.get(group.key) ?? group);
+  }
+
+  return [...groupsByKey.values()];
+}
+
 /** Joins the files of one import. A place that is listed again adds its visits and note to the first. */
 export async function combineFiles(
   allFiles: ParsedImport[],
@@ -72,11 +83,7 @@ export async function combineFiles(
   });
 
   const groups = [...files.flatMap((file) => file.groups), ...places.map(({ group }) => group)];
-  const groupsByKey = new Map<string, ImportedGroup>();
+  const ignoredColumns = [...new Set(files.flatMap((file) => file.ignoredColumns))];
 
-  for (const group of groups) {
-    groupsByKey.set(group.key, groupsByKey.get(group.key) ?? group);
-  }
-
-  return { groups: [...groupsByKey.values()], places, skippedRows };
+  return { groups: listDistinctGroups(groups), places, skippedRows, ignoredColumns };
 }

@@ -27,6 +27,7 @@ export interface RowSource {
   rowReaders: (() => SourceRow)[];
   /** Groups that exist even when no row names them. */
   groups?: ImportedGroup[];
+  ignoredColumns?: string[];
 }
 
 export function joinParagraphs(paragraphs: readonly (string | null | undefined)[]): string {

@@ -12,6 +12,7 @@ import type { PreviewStage } from '../../import-export/importStage';
 import type { ImportCounts, ImportPlan } from '../../import-export/planImport';
 import { ActionError } from '../../store/actions/ActionError';
 import { spacing } from '../../styles/tokens';
+import { IgnoredColumnsBanner } from './IgnoredColumnsBanner';
 import { countRowsByTab, PREVIEW_TABS, type PreviewTab } from './listItems';
 import { PlanList } from './PlanList';
 import { PreviewSummary } from './PreviewSummary';
@@ -73,6 +74,7 @@ export function ImportPreview({ stage }: { stage: PreviewStage }): ReactNode {
       header={
         <View style={styles.header}>
           <PreviewSummary stage={stage} />
+          <IgnoredColumnsBanner labels={stage.parsed.ignoredColumns} />
           <SegmentedControl
             label={t('importExport.preview.tabsLabel')}
             options={tabOptions}

@@ -22,6 +22,12 @@ it('lists the new places under their groups before anything changes', async () =
   expect(await readStoredPlaces(services)).toEqual([]);
 });
 
+it('names the columns that it leaves out', async () => {
+  await chooseFile('Name,Lat,Lng,Cuisine,Visited\nSur,10,20,Thai,2026-12-22');
+
+  expect(await screen.findByText('Columns left out: Cuisine, Visited')).toBeOnTheScreen();
+});
+
 it('renders only the first rows of a long file', async () => {
   await chooseFile(buildCsv(...Array.from({ length: 500 }, (_, index) => `Place ${index},1,2`)));
 
