@@ -22,6 +22,7 @@ interface RecordedVisit {
 export class Simulation {
   readonly expectedVisitsByDate = new Map<string, RecordedVisit>();
   readonly deletedLatitudes = new Set<number>();
+  readonly laterSharedGroupIds = new Set<string>();
   private readonly placements = new Set<string>();
   private lastSerialNumber = 0;
 
@@ -53,11 +54,12 @@ export class Simulation {
   }
 
   /** Logs that a user chose this group for this place. */
-  recordPlacement({ lat, groupId }: Pick<Place, 'lat' | 'groupId'>) {
-    this.placements.add(`${lat}:${groupId}`);
+  recordPlacement({ id, lat, groupId }: Place) {
+    this.placements.add(`${id}:${groupId}`).add(`${lat}:${groupId}`);
   }
 
-  hasPlacement({ lat, groupId }: Pick<Place, 'lat' | 'groupId'>) {
-    return this.placements.has(`${lat}:${groupId}`);
+  /** A group that was private for a time may hold a private copy of a place that was put there. */
+  hasPlacement({ id, lat, groupId }: Place) {
+    return this.placements.has(`${this.laterSharedGroupIds.has(groupId) ? lat : id}:${groupId}`);
   }
 }

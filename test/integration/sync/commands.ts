@@ -1,5 +1,5 @@
 /** What can happen in a simulation. Each command picks its targets by index, so that it can shrink. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { GROUP_NAMES } from '../../../dev/createStandaloneEngine';
 import { ApiError } from '../../../src/api/ApiError';
@@ -128,9 +128,13 @@ const EDIT_COMMANDS = {
 } satisfies Record<string, (context: Context) => unknown>;
 
 const SHARING_COMMANDS = {
-  // Sync fills the groups that it creates, so the log of placements says nothing about them.
-  shareGroup: ({ user, otherUser, group }) =>
-    !isDerivedId(group.id) && user.addMember(group.id, otherUser),
+  async shareGroup({ simulation, user, otherUser, group }) {
+    // Sync fills the groups that it creates, so the log of placements says nothing about them.
+    if (!isDerivedId(group.id)) {
+      await user.addMember(group.id, otherUser);
+      simulation.laterSharedGroupIds.add(group.id);
+    }
+  },
   copyGroup: ({ store, sharedGroup }) =>
     sharedGroup && copyGroupPrivately(store, sharedGroup.id, GROUP_NAMES),
   async endMembership({ store, user, otherUser, sharedGroup }) {
