@@ -19,13 +19,18 @@ export function createEndedPlan(status: Plan['status'], endTime: number): Plan {
   return { status, currentPeriodEnd: new Date(Math.min(endTime, Date.now())) };
 }
 
-export function needsStoreCheck(subscription: SubscriptionRow, now: Date): boolean {
-  if (now.getTime() - subscription.requestedAt.getTime() < MIN_REQUEST_INTERVAL_MS) {
-    return false;
-  }
+/** Returns those to ask the store about: daily while the user has access, else once a minute. */
+export function selectStaleSubscriptions(
+  subscriptions: SubscriptionRow[],
+  now: Date,
+): SubscriptionRow[] {
+  const hasAccess = subscriptions.some((subscription) => hasPlanAccess(subscription, now));
+  const maxAgeMs = hasAccess ? DAY_MS : 0;
 
-  return (
-    !hasPlanAccess(subscription, now) || now.getTime() - subscription.checkedAt.getTime() >= DAY_MS
+  return subscriptions.filter(
+    ({ checkedAt, requestedAt }) =>
+      now.getTime() - checkedAt.getTime() >= maxAgeMs &&
+      now.getTime() - requestedAt.getTime() >= MIN_REQUEST_INTERVAL_MS,
   );
 }
 

@@ -20,7 +20,8 @@ export interface Purchase extends Plan {
 /** Both methods reject with InvalidReceiptException or StoreUnavailableException. */
 export interface ReceiptVerifier {
   verifyReceipt(receipt: string, userId: string): Promise<Purchase>;
-  fetchPurchase(subscription: SubscriptionRow): Promise<Purchase>;
+  /** Returns null when the store no longer knows the purchase. */
+  fetchPurchase(subscription: SubscriptionRow): Promise<Purchase | null>;
 }
 
 export type ReceiptVerifiers = Record<StoreName, ReceiptVerifier>;

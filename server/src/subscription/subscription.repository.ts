@@ -1,21 +1,31 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { userTable } from '../auth/user.table.js';
 import { type Database, InjectDatabase, type Transaction } from '../database/database.js';
 import type { Purchase, StoreName } from './receipt-verifier.js';
-import { type SubscriptionRow, subscriptionTable } from './subscription.table.js';
+import {
+  replacedPurchaseTable,
+  type SubscriptionRow,
+  subscriptionTable,
+} from './subscription.table.js';
 
 @Injectable()
 export class SubscriptionRepository {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
+  /** Omits replaced purchases. */
   listSubscriptions(userId: string): Promise<SubscriptionRow[]> {
+    const replacement = this.database
+      .select()
+      .from(replacedPurchaseTable)
+      .where(eq(replacedPurchaseTable.purchaseId, subscriptionTable.purchaseId));
+
     return this.database
       .select()
       .from(subscriptionTable)
-      .where(eq(subscriptionTable.userId, userId));
+      .where(and(eq(subscriptionTable.userId, userId), notExists(replacement)));
   }
 
   async markRequested(purchaseId: string): Promise<void> {
@@ -36,7 +46,7 @@ export class SubscriptionRepository {
 
     return this.database.transaction(async (transaction) => {
       const buyerId = await findBuyerId(transaction, purchase);
-      const previousOwnerId = await deleteReplacedPurchase(transaction, purchase);
+      const previousOwnerId = await retireReplacedPurchase(transaction, purchase);
 
       const [saved] = await transaction
         .insert(subscriptionTable)
@@ -72,7 +82,7 @@ async function findBuyerId(
 }
 
 /** Returns the ID of the user who held the replaced purchase. */
-async function deleteReplacedPurchase(
+async function retireReplacedPurchase(
   transaction: Transaction,
   { replacedPurchaseId }: Purchase,
 ): Promise<string | undefined> {
@@ -80,10 +90,15 @@ async function deleteReplacedPurchase(
     return undefined;
   }
 
-  const deletedRows = await transaction
-    .delete(subscriptionTable)
-    .where(eq(subscriptionTable.purchaseId, replacedPurchaseId))
-    .returning();
+  await transaction
+    .insert(replacedPurchaseTable)
+    .values({ purchaseId: replacedPurchaseId })
+    .onConflictDoNothing();
 
-  return deletedRows.at(0)?.userId;
+  const replacedRows = await transaction
+    .select({ userId: subscriptionTable.userId })
+    .from(subscriptionTable)
+    .where(eq(subscriptionTable.purchaseId, replacedPurchaseId));
+
+  return replacedRows.at(0)?.userId;
 }

@@ -1,8 +1,8 @@
 import { HttpStatus, Inject, Injectable, Logger } from '@nestjs/common';
 
 import { ApiException } from '../http/api-exception.js';
-import { hasPlanAccess, needsStoreCheck, type Plan, selectPlan } from './plan.js';
-import { RECEIPT_VERIFIERS, type ReceiptVerifiers } from './receipt-verifier.js';
+import { hasPlanAccess, type Plan, selectPlan, selectStaleSubscriptions } from './plan.js';
+import { type Purchase, RECEIPT_VERIFIERS, type ReceiptVerifiers } from './receipt-verifier.js';
 import { SubscriptionRepository } from './subscription.repository.js';
 import type { VerifyReceiptRequest } from './subscription.schemas.js';
 import type { SubscriptionRow } from './subscription.table.js';
@@ -24,7 +24,7 @@ export class SubscriptionService {
   async getPlan(userId: string): Promise<Plan> {
     const now = new Date();
     const subscriptions = await this.repository.listSubscriptions(userId);
-    const staleSubscriptions = subscriptions.filter((row) => needsStoreCheck(row, now));
+    const staleSubscriptions = selectStaleSubscriptions(subscriptions, now);
 
     if (staleSubscriptions.length === 0) {
       return selectPlan(subscriptions, now);
@@ -54,10 +54,9 @@ export class SubscriptionService {
   /** Keeps the stored state when the store gives no usable answer. */
   private async refreshSubscription(subscription: SubscriptionRow): Promise<void> {
     const { purchaseId, store, userId } = subscription;
-    await this.repository.markRequested(purchaseId);
 
     try {
-      const purchase = await this.receiptVerifiers[store].fetchPurchase(subscription);
+      const purchase = await this.fetchPurchase(subscription);
       await this.repository.savePurchase(store, purchase, userId);
       await purchase.acknowledge?.();
     } catch (error) {
@@ -66,6 +65,21 @@ export class SubscriptionService {
       }
 
       this.logger.warn(`Subscription refresh failed for store ${store}: ${error.message}`);
+      // Not before the request: a concurrent one would skip the store and miss a renewal.
+      await this.repository.markRequested(purchaseId);
     }
+  }
+
+  /** A purchase that the store no longer knows keeps its paid period, and then counts as canceled. */
+  private async fetchPurchase(subscription: SubscriptionRow): Promise<Purchase> {
+    const purchase = await this.receiptVerifiers[subscription.store].fetchPurchase(subscription);
+    if (purchase) {
+      return purchase;
+    }
+
+    const { purchaseId, status, currentPeriodEnd } = subscription;
+    const hasPeriodEnded = currentPeriodEnd !== null && currentPeriodEnd <= new Date();
+
+    return { purchaseId, status: hasPeriodEnded ? 'canceled' : status, currentPeriodEnd };
   }
 }

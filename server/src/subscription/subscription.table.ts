@@ -20,10 +20,15 @@ export const subscriptionTable = pgTable(
     currentPeriodEnd: timestamp({ withTimezone: true }),
     /** When the store last answered. */
     checkedAt: timestamp({ withTimezone: true }).notNull(),
-    /** When the store was last asked, whether or not it answered. */
+    /** When the last request to the store ended, with or without an answer. */
     requestedAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [index('subscription_user_id_index').on(table.userId)],
 );
+
+/** Purchases that a later one replaced. The store can still report them as running. */
+export const replacedPurchaseTable = pgTable('replaced_purchase', {
+  purchaseId: text().primaryKey(),
+});
 
 export type SubscriptionRow = typeof subscriptionTable.$inferSelect;

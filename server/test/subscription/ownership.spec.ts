@@ -73,6 +73,36 @@ describe('a Google Play purchase that follows another', () => {
     expect([await user.canSync(), await otherUser.canSync()]).toEqual([false, true]);
   });
 
+  it('grants nothing when the replaced token is sent afterwards', async ({
+    user,
+    otherUser,
+    vendors,
+  }) => {
+    const replacedRequest = await addGooglePurchase(vendors, { buyerId: user.userId });
+    const fields = { linkedPurchaseToken: replacedRequest.receipt };
+    await otherUser.verifyReceipt(
+      await addGooglePurchase(vendors, { buyerId: otherUser.userId, fields }),
+    );
+
+    await user.verifyReceipt(replacedRequest);
+
+    expect(await user.canSync()).toBe(false);
+  });
+
+  it('stays with the holder of the replaced token when it names no buyer', async ({
+    user,
+    otherUser,
+    vendors,
+  }) => {
+    const replacedRequest = await addGooglePurchase(vendors);
+    await user.verifyReceipt(replacedRequest).expect(200);
+    const fields = { linkedPurchaseToken: replacedRequest.receipt };
+
+    const response = await otherUser.verifyReceipt(await addGooglePurchase(vendors, { fields }));
+
+    expect(response).toMatchObject(CONFLICT);
+  });
+
   it('stays with the previous buyer when it is made in the Play Store app', async ({
     user,
     otherUser,

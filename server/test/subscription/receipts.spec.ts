@@ -41,6 +41,16 @@ describe('an App Store receipt', () => {
     expect(await user.verifyReceipt(request)).toMatchObject(REFUSAL);
   });
 
+  it('gets 503, not a refusal, while the App Store does not list it yet', async ({
+    user,
+    vendors,
+  }) => {
+    const request = await addApplePurchase(vendors);
+    vendors.appStoreItems.clear();
+
+    expect(await user.verifyReceipt(request)).toMatchObject(OUTAGE);
+  });
+
   it('is refused when its signature belongs to another payload', async ({ user, vendors }) => {
     const [header, payload] = (await addApplePurchase(vendors)).receipt.split('.');
     const [, , signature] = (await addApplePurchase(vendors)).receipt.split('.');
@@ -66,6 +76,21 @@ describe('a Google Play purchase', () => {
     const request = await addGooglePurchase(vendors);
 
     await user.verifyReceipt(request);
+
+    expect(vendors.acknowledgedTokens).toEqual([request.receipt]);
+  });
+
+  it('is acknowledged at the next check when the first attempt failed', async ({
+    user,
+    vendors,
+  }) => {
+    const request = await addGooglePurchase(vendors);
+    vendors.isAcknowledgementFailing = true;
+    await user.verifyReceipt(request).expect(503);
+    vendors.isAcknowledgementFailing = false;
+    await user.ageSubscription({ checkedDaysAgo: 1, endsInDays: 29 });
+
+    await user.getSubscription();
 
     expect(vendors.acknowledgedTokens).toEqual([request.receipt]);
   });

@@ -1,4 +1,4 @@
-import { addGooglePurchase, getIsoTimeInDays, STORES } from '../support/vendors/store-purchases.js';
+import { getIsoTimeInDays, STORES } from '../support/vendors/store-purchases.js';
 import { it } from '../support/vendors/subscriber-fixture.js';
 
 describe.for(STORES)('GET /subscription for a purchase in $storeName', ({ addPurchase }) => {
@@ -44,20 +44,50 @@ describe.for(STORES)('GET /subscription for a purchase in $storeName', ({ addPur
 
     expect((await user.getSubscription()).currentPeriodEnd).toBe(getIsoTimeInDays(10));
   });
-});
 
-describe('GET /subscription for a token that Google Play no longer knows', () => {
-  it.for([
-    ['reports a long-expired plan as canceled', -70, 'canceled'],
-    ['keeps a running period', 10, 'active'],
-  ] as const)('%s', async ([, endsInDays, status], { user, vendors }) => {
-    await user.verifyReceipt(await addGooglePurchase(vendors));
-    await user.ageSubscription({ checkedDaysAgo: 80, endsInDays });
-    vendors.playSubscriptions.clear();
+  it('finds a renewal while another request still waits for the store', async ({
+    user,
+    vendors,
+  }) => {
+    await user.verifyReceipt(await addPurchase(vendors));
+    await user.ageSubscription({ checkedDaysAgo: 10, endsInDays: -5 });
+    vendors.availability = 'unresponsive';
+    vendors.requestCount = 0;
+    const waitingRequest = user.getSubscription();
+    await vi.waitUntil(() => vendors.requestCount > 0, { timeout: 10_000 });
+    vendors.availability = 'online';
 
-    expect(await user.getSubscription()).toEqual({
-      status,
-      currentPeriodEnd: getIsoTimeInDays(endsInDays),
-    });
+    const [canSync] = await Promise.all([user.canSync(), waitingRequest]);
+
+    expect(canSync).toBe(true);
   });
+
+  it('does not ask about an ended purchase while another one runs', async ({ user, vendors }) => {
+    await user.verifyReceipt(await addPurchase(vendors));
+    await user.ageSubscription({ checkedDaysAgo: 0.5, endsInDays: -40 });
+    await user.verifyReceipt(await addPurchase(vendors));
+    vendors.requestCount = 0;
+
+    await user.getSubscription();
+
+    expect(vendors.requestCount).toBe(0);
+  });
+
+  it.for([
+    ['reports a passed period as canceled', -70, 'canceled'],
+    ['keeps a running period', 10, 'active'],
+  ] as const)(
+    '%s when the store no longer knows the purchase',
+    async ([, endsInDays, status], { user, vendors }) => {
+      await user.verifyReceipt(await addPurchase(vendors));
+      await user.ageSubscription({ checkedDaysAgo: 80, endsInDays });
+      vendors.appStoreItems.clear();
+      vendors.playSubscriptions.clear();
+
+      expect(await user.getSubscription()).toEqual({
+        status,
+        currentPeriodEnd: getIsoTimeInDays(endsInDays),
+      });
+    },
+  );
 });

@@ -1,4 +1,5 @@
 import {
+  APIError,
   APIException,
   type AppStoreServerAPIClient,
   Environment,
@@ -10,7 +11,6 @@ import {
 import { decodeJwt } from 'jose';
 
 import type { VerifiersConfig } from '../../config/verifiers.config.js';
-import { ApiException } from '../../http/api-exception.js';
 import {
   InvalidReceiptException,
   type Purchase,
@@ -19,6 +19,12 @@ import {
 } from '../receipt-verifier.js';
 import { getAppStorePlan } from './app-store-plan.js';
 import { applyStoreTimeout } from './store-timeout.js';
+
+const UNKNOWN_PURCHASE_ERRORS: APIException['apiError'][] = [
+  APIError.ACCOUNT_NOT_FOUND,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
+  APIError.TRANSACTION_ID_NOT_FOUND,
+];
 
 function describeError(error: unknown): string {
   if (error instanceof VerificationException) {
@@ -50,14 +56,24 @@ export class AppStoreVerifier implements ReceiptVerifier {
       throw new InvalidReceiptException(`productId must be ${this.config.PLAN_PRODUCT_ID}`);
     }
 
-    return this.fetchPurchase({ purchaseId: `${environment}:${originalTransactionId}` });
+    const purchaseId = `${environment}:${originalTransactionId}`;
+    const purchase = await this.fetchPurchase({ purchaseId });
+    if (!purchase) {
+      throw new StoreUnavailableException('the App Store does not list the transaction yet');
+    }
+
+    return purchase;
   }
 
-  async fetchPurchase({ purchaseId }: { purchaseId: string }): Promise<Purchase> {
+  async fetchPurchase({ purchaseId }: { purchaseId: string }): Promise<Purchase | null> {
     try {
       return await applyStoreTimeout(this.requestPurchase(purchaseId));
     } catch (error) {
-      throw error instanceof ApiException
+      if (error instanceof APIException && UNKNOWN_PURCHASE_ERRORS.includes(error.apiError)) {
+        return null;
+      }
+
+      throw error instanceof StoreUnavailableException
         ? error
         : new StoreUnavailableException(describeError(error));
     }

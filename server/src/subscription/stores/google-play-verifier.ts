@@ -3,14 +3,13 @@ import { HttpStatus } from '@nestjs/common';
 import { z } from 'zod';
 
 import type { VerifiersConfig } from '../../config/verifiers.config.js';
-import { createEndedPlan, hasPlanAccess } from '../plan.js';
+import { hasPlanAccess } from '../plan.js';
 import {
   InvalidReceiptException,
   type Purchase,
   type ReceiptVerifier,
   StoreUnavailableException,
 } from '../receipt-verifier.js';
-import type { SubscriptionRow } from '../subscription.table.js';
 import { getGooglePlayPlan } from './google-play-plan.js';
 import { applyStoreTimeout, STORE_TIMEOUT_MS } from './store-timeout.js';
 
@@ -59,26 +58,18 @@ export class GooglePlayVerifier implements ReceiptVerifier {
       throw new InvalidReceiptException('not a purchase token');
     }
 
-    const playSubscription = await applyStoreTimeout(this.findSubscription(token));
-    if (!playSubscription) {
+    const purchase = await this.fetchPurchase({ purchaseId: token });
+    if (!purchase) {
       throw new InvalidReceiptException('Google Play does not know the purchase token');
     }
 
-    return this.createPurchase(token, playSubscription);
+    return purchase;
   }
 
-  async fetchPurchase(subscription: SubscriptionRow): Promise<Purchase> {
-    const { purchaseId, currentPeriodEnd } = subscription;
-    const playSubscription = await applyStoreTimeout(this.findSubscription(purchaseId));
+  async fetchPurchase({ purchaseId }: { purchaseId: string }): Promise<Purchase | null> {
+    const subscription = await applyStoreTimeout(this.findSubscription(purchaseId));
 
-    if (playSubscription) {
-      return this.createPurchase(purchaseId, playSubscription);
-    }
-    if (!currentPeriodEnd || hasPlanAccess(subscription, new Date())) {
-      throw new InvalidReceiptException('Google Play no longer knows the purchase token');
-    }
-
-    return { purchaseId, ...createEndedPlan('canceled', currentPeriodEnd.getTime()) };
+    return subscription ? this.createPurchase(purchaseId, subscription) : null;
   }
 
   private async findSubscription(token: string): Promise<PlaySubscription | null> {

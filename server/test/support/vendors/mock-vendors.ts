@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
+import { APIError, AppStoreServerAPIClient } from '@apple/app-store-server-library';
 import express from 'express';
 import { jwtVerify, UnsecuredJWT } from 'jose';
 
@@ -25,6 +25,8 @@ function createState() {
   return {
     availability: 'online' as 'online' | 'failing' | 'unresponsive',
     isServiceAccountValid: true,
+    isAcknowledgementFailing: false,
+    requestCount: 0,
     /** By `<environment>/<originalTransactionId>`. */
     appStoreItems: new Map<string, object>(),
     /** By purchase token. */
@@ -74,7 +76,11 @@ function addStoreRoutes(app: express.Express, state: State) {
     });
     const item = state.appStoreItems.get(`${params.environment}/${params.id}`);
 
-    response.status(item ? 200 : 404).json({ data: [{ lastTransactions: [item] }] });
+    if (item) {
+      response.json({ data: [{ lastTransactions: [item] }] });
+    } else {
+      response.status(404).json({ errorCode: APIError.TRANSACTION_ID_NOT_FOUND });
+    }
   });
   app.post('/oauth2.googleapis.com/token', async ({ body }, response) => {
     await jwtVerify(body.assertion, serviceAccountKeys.publicKey);
@@ -94,8 +100,12 @@ function addStoreRoutes(app: express.Express, state: State) {
   app.post(
     `${PLAY_PATH}/subscriptions/${PRODUCT_ID}/tokens/:token\\:acknowledge`,
     ({ params }, response) => {
-      state.acknowledgedTokens.push(params.token);
-      response.sendStatus(204);
+      if (state.isAcknowledgementFailing) {
+        response.sendStatus(500);
+      } else {
+        state.acknowledgedTokens.push(params.token);
+        response.sendStatus(204);
+      }
     },
   );
 }
@@ -138,6 +148,8 @@ function createLoopbackTransport(server: Server): VendorTransport {
 export async function startMockVendors() {
   const state = createState();
   const app = express().use(express.urlencoded(), (_request, response, next) => {
+    state.requestCount += 1;
+
     if (state.availability === 'online') {
       next();
     } else if (state.availability === 'failing') {

@@ -1,0 +1,3 @@
+CREATE TABLE "replaced_purchase" (
+	"purchase_id" text PRIMARY KEY NOT NULL
+);
