@@ -4,7 +4,6 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { JwtModule, type JwtModuleOptions } from '@nestjs/jwt';
 
-import { SharingModule } from '../sharing/sharing.module.js';
 import { AccountController } from './account.controller.js';
 import { AccountService } from './account.service.js';
 import type { AuthConfig } from './auth.config.js';
@@ -29,10 +28,7 @@ export class AuthModule {
     return {
       module: AuthModule,
       global: true,
-      imports: [
-        JwtModule.registerAsync({ inject: [ConfigService], useFactory: getJwtOptions }),
-        SharingModule,
-      ],
+      imports: [JwtModule.registerAsync({ inject: [ConfigService], useFactory: getJwtOptions })],
       controllers: [AuthController, AccountController],
       providers: [
         { provide: IDENTITY_PROVIDERS, useValue: identityProviders },

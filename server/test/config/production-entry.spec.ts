@@ -6,7 +6,9 @@ import { text } from 'node:stream/consumers';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
-import { createTestDatabase } from '../support/test-database.js';
+import { it } from '../support/app-fixture.js';
+import { signIn } from '../support/sign-in.js';
+import type { TestApp } from '../support/test-app.js';
 import { writeVendorSecrets } from '../support/vendors/vendor-secrets.js';
 
 const START_TIMEOUT_MS = 120_000;
@@ -44,6 +46,25 @@ async function findFreePort() {
   return port;
 }
 
+/** Shares the database and the sessions of `testApp`. */
+async function startProductionServer({ config }: TestApp) {
+  const port = await findFreePort();
+  const http = supertest(`http://127.0.0.1:${port}`);
+
+  startProductionEntry({
+    ...vendorVariables,
+    PORT: String(port),
+    DATABASE_URL: config.DATABASE_URL,
+    SESSION_SECRET: config.SESSION_SECRET,
+  });
+  await vi.waitFor(() => http.get('/health').expect(200), {
+    timeout: START_TIMEOUT_MS,
+    interval: 250,
+  });
+
+  return http;
+}
+
 describe('the production entry point', { timeout: START_TIMEOUT_MS }, () => {
   it('refuses to start without its secrets, and names each one', async () => {
     const { errorOutput, exitCode } = await runUntilExit({});
@@ -66,22 +87,23 @@ describe('the production entry point', { timeout: START_TIMEOUT_MS }, () => {
     );
   });
 
-  it('starts with its secrets, and refuses a test login', async () => {
-    const port = await findFreePort();
-    const http = supertest(`http://127.0.0.1:${port}`);
-    startProductionEntry({
-      ...vendorVariables,
-      PORT: String(port),
-      DATABASE_URL: await createTestDatabase(),
-      SESSION_SECRET: 'production-secret'.repeat(2),
-    });
-    await vi.waitFor(() => http.get('/health').expect(200), {
-      timeout: START_TIMEOUT_MS,
-      interval: 250,
-    });
+  it('refuses a dev: identity token', async ({ testApp }) => {
+    const http = await startProductionServer(testApp);
 
     const response = await http.post('/auth/apple').send({ identityToken: 'dev:user-a' });
 
     expect(response).toMatchObject({ status: 401, body: { code: 'invalid_identity_token' } });
+  });
+
+  it('refuses a dev: receipt', async ({ testApp }) => {
+    const http = await startProductionServer(testApp);
+    const { headers } = await signIn(testApp);
+
+    const response = await http
+      .post('/subscription/verify')
+      .set(headers)
+      .send({ store: 'apple', receipt: 'dev:active' });
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'invalid_receipt' } });
   });
 });
