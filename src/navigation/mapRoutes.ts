@@ -19,7 +19,7 @@ export interface MapParams {
   searchText?: string;
   /** Opens "Adjust pin" for this form. */
   pinAdjustment?: PlaceFormState;
-  /** Set by the place form when it returns, so that no filter hides the new pin. */
+  /** Set by the place form when it returns, so that the map shows the new pin. */
   addedPlaceId?: string;
   /** Clears the filters and fits the camera to these places. */
   fitPlaceIds?: string[];

@@ -70,6 +70,22 @@ test('saves the name, address and hours that the server finds', async ({ page })
   await expect(page.getByRole('button', { name: 'Hours for the week' })).toBeVisible();
 });
 
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('scrolls to Save in a form that is taller than the window', async ({ page }) => {
+    await startAddingListedPlace(page);
+    await pressButton(page, 'Save');
+    await startAddingListedPlace(page);
+    const saveButton = page.getByRole('button', { name: 'Save anyway' });
+
+    await page.getByText('Already saved').hover();
+    await page.mouse.wheel(0, 400);
+
+    await expect(saveButton).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test('moves the pin by dragging the map, and keeps the typed name', async ({ page }) => {
   await startAddingListedPlace(page);
   await getNameField(page).fill('Lo de Marta');

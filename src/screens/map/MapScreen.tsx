@@ -22,6 +22,7 @@ import { useMapCamera } from './useMapCamera';
 import { useMapFilter } from './useMapFilter';
 import { useMapPins } from './useMapPins';
 import { useMapSheets } from './useMapSheets';
+import { useNewPlacesInView } from './useNewPlacesInView';
 
 type MapScreenProps = CompositeScreenProps<
   BottomTabScreenProps<TabParamList, 'Map'>,
@@ -32,7 +33,8 @@ const ignorePress = (): void => undefined;
 
 /** Search and "Adjust pin" are modes of this screen, because a modal route blocks touches to the map. */
 export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
-  const { searchText, pinAdjustment, addedPlaceId, fitPlaceIds } = route.params ?? {};
+  const { params = {} } = route;
+  const { searchText, pinAdjustment } = params;
   const { t } = useTranslation();
   const { MapView } = useServices();
   const { showToast } = useToast();
@@ -41,12 +43,14 @@ export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
   const [cardInset, setCardInset] = useState(0);
 
   const mapRef = useRef<MapViewHandle>(null);
-  const { initialCamera, saveCamera, showPosition } = useMapCamera(mapRef, fitPlaceIds);
-  const filter = useMapFilter({ addedPlaceId, fitPlaceIds });
+  const { initialCamera, saveCamera, showPosition } = useMapCamera(mapRef);
+  const filter = useMapFilter(params);
   const search = usePlaceSearch(mapRef, searchText);
   const pins = useMapPins(filter.places, search.results);
   const sheets = useMapSheets(mapRef, filter.groupId);
   const isSearching = searchText !== undefined && !pinAdjustment;
+
+  useNewPlacesInView(mapRef, params, isSearching ? search.layout.viewport.offsetY : 0);
 
   function addPlaceWithHaptic(position: Coordinates): void {
     void impactAsync(ImpactFeedbackStyle.Medium);

@@ -1,12 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLocationFix } from '../../contexts/LocationContext';
 import { useMapFocus, useMapFocusY } from '../../contexts/MapFocusContext';
 import { useAppStore } from '../../contexts/StoreContext';
 import type { Camera, Coordinates } from '../../domain/geo';
-import { isInBounds } from '../../domain/isInBounds';
 import { hasMoved } from '../../domain/placeDraft';
 import { useRankedPlaces } from '../../hooks/useRankedPlaces';
 import type { CameraTarget, MapViewHandle } from '../../services/MapView';
@@ -41,10 +39,11 @@ function useFocusInView(mapRef: MapRef, showPosition: ShowPosition): void {
   });
 
   useEffect(() => {
-    if (lat !== undefined && lng !== undefined) {
+    // Before the sheet is measured, the map would start in the wrong direction.
+    if (lat !== undefined && lng !== undefined && sheetHeight > 0) {
       showFocus({ lat, lng, offsetY });
     }
-  }, [lat, lng, offsetY]);
+  }, [lat, lng, offsetY, sheetHeight]);
 }
 
 function useLocateOnOpen(showPosition: ShowPosition): void {
@@ -66,46 +65,8 @@ function useLocateOnOpen(showPosition: ShowPosition): void {
   }, [store]);
 }
 
-/** Waits until the screen is focused, so that an import or a paged sync has delivered its places. */
-function useFirstPlacesInView(mapRef: MapRef): void {
-  const statuses = useRankedPlaces();
-  const isReady = useIsFocused() && statuses.length > 0;
-  const isAwaitingPlaces = useRef(statuses.length === 0);
-
-  const showPlaces = useEffectEvent(async (map: MapViewHandle) => {
-    const places = statuses.map(({ place }) => place);
-    const [{ zoom }, bounds] = await Promise.all([map.getCamera(), map.getVisibleBounds()]);
-    const isAnyInView = zoom >= MIN_CITY_ZOOM && places.some((place) => isInBounds(place, bounds));
-    const camera = getFittingCamera(places);
-
-    if (camera && !isAnyInView) {
-      map.moveCamera(camera);
-    }
-  });
-
-  useEffect(() => {
-    if (isReady && isAwaitingPlaces.current && mapRef.current) {
-      isAwaitingPlaces.current = false;
-      void showPlaces(mapRef.current);
-    }
-  }, [isReady, mapRef]);
-}
-
-function usePlacesInView(mapRef: MapRef, placeIds: string[] | undefined): void {
-  const store = useAppStore();
-
-  useEffect(() => {
-    const { entries } = store.getState();
-    const camera = getFittingCamera(placeIds?.flatMap((id) => entries.get(id)?.place ?? []) ?? []);
-
-    if (camera) {
-      mapRef.current?.moveCamera(camera);
-    }
-  }, [store, mapRef, placeIds]);
-}
-
 /** Reads the saved camera without subscribing to it, so that panning renders nothing. */
-export function useMapCamera(mapRef: MapRef, fitPlaceIds: string[] | undefined): MapCamera {
+export function useMapCamera(mapRef: MapRef): MapCamera {
   const store = useAppStore();
   const statuses = useRankedPlaces();
   const [initialCamera] = useState(
@@ -128,8 +89,6 @@ export function useMapCamera(mapRef: MapRef, fitPlaceIds: string[] | undefined):
 
   useFocusInView(mapRef, showPosition);
   useLocateOnOpen(showPosition);
-  useFirstPlacesInView(mapRef);
-  usePlacesInView(mapRef, fitPlaceIds);
 
   return {
     initialCamera,

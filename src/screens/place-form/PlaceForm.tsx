@@ -96,5 +96,5 @@ export function PlaceForm({ initialDraft, edited, createdGroupId }: PlaceFormPro
 }
 
 const styles = StyleSheet.create({
-  belowPin: { position: 'absolute', alignSelf: 'center', marginTop: spacing.sm },
+  belowPin: { position: 'absolute', alignSelf: 'center', marginTop: spacing.xl },
 });

@@ -7,8 +7,8 @@ import { hasMoved } from '../../domain/placeDraft';
 import type { Place } from '../../domain/records';
 import { useIsOverMap } from '../../hooks/useIsOverMap';
 
-/** Fits a button and, beneath it, the map's attribution. */
-const MIN_SPACE_BELOW_PIN = 72;
+/** Fits the pin's label, a button and the map's attribution. */
+const MIN_SPACE_BELOW_PIN = 88;
 
 interface DraftPin {
   /** In points from the top of the window. */

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { PLACE_RECORDS } from '../../../dev/fake-api/placeRecords';
 import { FakeLocation } from '../../fakes/FakeLocation';
 import { FakeMapView } from '../../fakes/FakeMapView';
 import { buildEntry, TEST_POSITION } from '../../support/builders';
-import { openTab, pressButton } from '../../support/interactions';
+import { openTab, pressButton, selectOption } from '../../support/interactions';
 import { getCamera, panMap, renderMap, TEST_CAMERA } from '../../support/mapSteps';
 import { advanceTime } from '../../support/renderApp';
 import { renderSignedInApp } from '../../support/renderSignedInApp';
@@ -11,6 +12,13 @@ import { renderSignedInApp } from '../../support/renderSignedInApp';
 const PARIS = { lat: 48.8566, lng: 2.3522 };
 const PARIS_CAMERA = { ...PARIS, zoom: 13 };
 const FITTED_PARIS_CAMERA = { lat: expect.closeTo(PARIS.lat, 6), lng: PARIS.lng, zoom: 15 };
+
+/** Jest has no layout engine, and the map waits for the height of a sheet. */
+function measureSheet() {
+  fireEvent(screen.getByRole('button', { name: 'Close' }), 'layout', {
+    nativeEvent: { layout: { height: 400 } },
+  });
+}
 
 describe('the location button', () => {
   it('moves to the fix and draws the position', async () => {
@@ -84,6 +92,7 @@ it('moves to a place whose sheet opens over the map', async () => {
   await renderMap({ entries: [buildEntry(PARIS)] });
 
   await pressButton(/Go next/);
+  measureSheet();
 
   expect(getCamera()).toMatchObject(PARIS);
 });
@@ -92,6 +101,7 @@ describe('adding a place on a view of the world', () => {
   beforeEach(async () => {
     await renderMap({ settings: { lastCamera: null }, services: { location: new FakeLocation() } });
     await pressButton('Add a place');
+    measureSheet();
   });
 
   it('does not zoom in on the dropped pin', () => {
@@ -105,6 +115,17 @@ describe('adding a place on a view of the world', () => {
   });
 });
 
+it('centers a place once it is added', async () => {
+  await renderMap({ entries: [buildEntry()] });
+  await pressButton('Search this area');
+  await selectOption('Café');
+  await pressButton(/Grano Fino/);
+
+  await pressButton('Save');
+
+  expect(getCamera().lat).toBe(PLACE_RECORDS.granoFino.lat);
+});
+
 it('stays put when a sheet opens over Lists', async () => {
   await renderMap({
     entries: [buildEntry(), buildEntry({ ...PARIS, name: 'Chez Nous', visitedDaysAgo: [20] })],
@@ -112,6 +133,7 @@ it('stays put when a sheet opens over Lists', async () => {
   await openTab('Lists');
 
   await pressButton('Chez Nous');
+  measureSheet();
 
   expect(getCamera()).toEqual(TEST_CAMERA);
 });

@@ -16,7 +16,7 @@ export const placeForm = {
   note: 'Note',
   notePlaceholder: 'What to order, who told you…',
   added: 'Added {{name}}',
-  lookupFailed: 'Could not look up this spot. You can still save it.',
+  lookupFailed: 'Could not look up this spot',
   nameHints: {
     pending: 'Looking up this spot…',
     filled: 'Name filled in from the map',

@@ -39,6 +39,7 @@ export const search = {
   fromCenter: 'Distances from the map’s center',
   saved: 'Saved',
   yourPlaces: 'Your places',
+  noOtherPlaces: 'No other place of that name in this area.',
   addByHand: 'Add it yourself',
   messages: {
     idle: {
@@ -47,11 +48,11 @@ export const search = {
     },
     empty: {
       title: 'Nothing found in this area',
-      message: 'Move the map, zoom out or try another name.',
+      message: 'Move the map, or try another name.',
     },
     unavailable: {
       title: 'Search needs a connection',
-      message: 'You can still add a place: press and hold the map.',
+      message: 'Press and hold the map to add a place.',
     },
     areaTooLarge: {
       title: 'Zoom in to search',

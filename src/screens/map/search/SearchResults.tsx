@@ -7,6 +7,7 @@ import { PlaceLink } from '../../../components/PlaceLink';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { filterByText } from '../../../domain/placeFilter';
+import type { PlaceStatus } from '../../../domain/placeStatus';
 import { useRankedPlaces } from '../../../hooks/useRankedPlaces';
 import { spacing } from '../../../styles/tokens';
 import { ResultList } from './ResultList';
@@ -24,38 +25,16 @@ export interface SearchResultsProps {
   onAddByName: (name: string) => void;
 }
 
-/** The user's own places of that name, which the place data may not know. Works offline. */
-function OwnPlaces({ search, onPlacePress }: SearchResultsProps): ReactNode {
-  const { t } = useTranslation();
+/** Returns the user's own places of that name that the results lack. It works offline. */
+function useOwnMatches({ criteria: { text }, results }: PlaceSearch): PlaceStatus[] {
   const rankedPlaces = useRankedPlaces();
-  const { criteria, results } = search;
 
-  const statuses = useMemo(() => {
+  return useMemo(() => {
     const listedIds = new Set(results.map(({ savedPlaceId }) => savedPlaceId));
-    const matches = criteria.text === '' ? [] : filterByText(rankedPlaces, criteria.text);
+    const matches = text === '' ? [] : filterByText(rankedPlaces, text);
 
     return matches.filter(({ place }) => !listedIds.has(place.id)).slice(0, MAX_OWN_PLACE_COUNT);
-  }, [rankedPlaces, criteria.text, results]);
-
-  if (statuses.length === 0) {
-    return null;
-  }
-
-  return (
-    <View style={styles.ownPlaces}>
-      <Text variant="section" role="heading">
-        {t('search.yourPlaces')}
-      </Text>
-      {statuses.map((status) => (
-        <PlaceLink
-          key={status.place.id}
-          status={status}
-          badgeSize={ROW_ICON_SIZE}
-          onPress={() => onPlacePress(status.place.id)}
-        />
-      ))}
-    </View>
-  );
+  }, [rankedPlaces, text, results]);
 }
 
 function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps): ReactNode {
@@ -65,7 +44,7 @@ function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps)
   if (state === 'loading') {
     return (
       <View style={styles.skeleton}>
-        <SkeletonRows rowCount={3} />
+        <SkeletonRows rowCount={5} />
       </View>
     );
   }
@@ -111,10 +90,36 @@ function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps)
 }
 
 export function SearchResults(props: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { search, onPlacePress } = props;
+  const ownMatches = useOwnMatches(search);
+
+  if (ownMatches.length === 0) {
+    return <AreaResults {...props} />;
+  }
+
   return (
     <>
-      <OwnPlaces {...props} />
-      <AreaResults {...props} />
+      <View style={styles.ownPlaces}>
+        <Text variant="section" role="heading">
+          {t('search.yourPlaces')}
+        </Text>
+        {ownMatches.map((status) => (
+          <PlaceLink
+            key={status.place.id}
+            status={status}
+            badgeSize={ROW_ICON_SIZE}
+            onPress={() => onPlacePress(status.place.id)}
+          />
+        ))}
+      </View>
+      {search.outcome?.places.length === 0 ? (
+        <Text variant="secondary" color="textMuted">
+          {t('search.noOtherPlaces')}
+        </Text>
+      ) : (
+        <AreaResults {...props} />
+      )}
     </>
   );
 }

@@ -10,6 +10,9 @@ import { getRevealingCamera, getViewportArea, type SearchArea, type Viewport } f
 /** The most results that the server returns. */
 export const MAX_RESULT_COUNT = 50;
 
+/** Zooming out for more of the nearest results would pile their markers on each other. */
+const REVEALED_RESULT_COUNT = 8;
+
 export interface SearchCriteria {
   text: string;
   category: PlaceCategory | null;
@@ -56,7 +59,7 @@ async function readSearchArea(
     : previousOutcome.area;
 }
 
-/** Searches the visible area, then moves the map if the header or the panel would cover a result. */
+/** Searches the visible area, then moves the map if the header or the panel would cover the nearest results. */
 export async function searchMap(
   map: MapViewHandle | null,
   { text, category }: SearchCriteria,
@@ -84,7 +87,11 @@ export async function searchMap(
     ...result,
     category: category ?? 'other',
   }));
-  const revealingCamera = getRevealingCamera(places, camera, viewport);
+  const revealingCamera = getRevealingCamera(
+    places.slice(0, REVEALED_RESULT_COUNT),
+    camera,
+    viewport,
+  );
 
   if (revealingCamera) {
     map.moveCamera(revealingCamera);

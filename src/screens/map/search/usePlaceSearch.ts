@@ -3,7 +3,6 @@ import { useEffect, useMemo, useRef, useState, type Dispatch, type SetStateActio
 
 import { ApiError } from '../../../api/ApiError';
 import { useApiClient, useIsConnected } from '../../../contexts/ApiContext';
-import type { Camera } from '../../../domain/geo';
 import { usePlaceIndex } from '../../../hooks/usePlaceIndex';
 import type { MapRef } from '../useMapCamera';
 import { useResetOnChange } from '../useResetOnChange';
