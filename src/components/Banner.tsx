@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, spacing } from '../styles/tokens';
 import { TONES, type Tone } from '../styles/tones';
 import { Icon, type IconName } from './Icon';
@@ -14,11 +15,23 @@ interface BannerProps {
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** Whether screen readers read it out when it appears. By default, only a failure is. */
+  isAnnounced?: boolean;
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  isAnnounced = tone === 'dangerTonal',
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const announcement = message ? `${title}. ${message}` : title;
+
+  useAnnouncement(isAnnounced ? announcement : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>

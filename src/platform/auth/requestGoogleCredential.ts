@@ -28,7 +28,7 @@ export async function requestGoogleCredential({
     throw new Error(`Google returned no credential; the response type is ${type}`);
   }
 
-  // The app has its own session, so Google's SDK need not keep the user's profile and tokens.
+  // The app has its own session, so Google's SDK need not keep the user's tokens.
   // A failure to clear them must not fail the sign-in.
   await Promise.allSettled([GoogleOneTapSignIn.signOut()]);
 

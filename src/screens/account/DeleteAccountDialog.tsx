@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../../account/deleteAccount';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/Dialog';
-import { FieldError } from '../../components/TextField';
 import { useAppState } from '../../contexts/StoreContext';
 import { useToast } from '../../contexts/ToastContext';
 import { isRenewing } from '../../domain/session';
@@ -17,7 +16,7 @@ export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): R
   const { t } = useTranslation();
   const { showToast } = useToast();
   const dependencies = useAccountDependencies();
-  const store = useStoreLabel();
+  const storeLabel = useStoreLabel();
   const isPlanRenewing = useAppState(({ session }) => isRenewing(session.subscription));
 
   const { mutate, isPending, isError } = useMutation({
@@ -48,12 +47,19 @@ export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): R
             tone="plan"
             icon="diamond-outline"
             title={t('account.delete.planTitle')}
-            message={t('account.delete.planMessage', { store })}
+            message={t('account.delete.planMessage', { store: storeLabel })}
           />
           <ManagePlanButton tone="tonal" size="compact" />
         </>
       )}
-      <FieldError message={isError ? t('account.delete.failed') : undefined} />
+      {isError && (
+        <Banner
+          tone="dangerTonal"
+          icon="alert-circle"
+          title={t('account.delete.failedTitle')}
+          message={t('account.delete.failedMessage')}
+        />
+      )}
     </ConfirmDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { signIn } from '../../account/session';
 import { ApiError } from '../../api/ApiError';
@@ -30,7 +30,6 @@ export function SignInButtons(): ReactNode {
         await signIn(dependencies, provider, credential);
       }
     },
-    onError: () => AccessibilityInfo.announceForAccessibility(t('account.signIn.failedTitle')),
   });
   const isOffline = error instanceof ApiError && error.kind === 'unreachable';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { DevPlanName } from '../../../dev/account/createDevBilling';
-import { openSettingsRow } from '../../support/accountInteractions';
+import { listAnnouncements, openSettingsRow } from '../../support/accountInteractions';
 import { buildEntry } from '../../support/builders';
 import { pressButton, queryPin } from '../../support/interactions';
 import { renderSignedInApp } from '../../support/renderSignedInApp';
@@ -49,8 +49,20 @@ it('stays signed in and says so when the request fails', async () => {
 
   await pressButton('Delete for good');
 
-  expect(await screen.findByText(/could not be confirmed/)).toBeOnTheScreen();
+  expect(await screen.findByText('Deletion not confirmed')).toBeOnTheScreen();
   expect(await services.tokenStorage.getToken()).not.toBeNull();
+});
+
+it('announces a failed request', async () => {
+  const { api } = await openDeleteDialog();
+  api.availability = 'offline';
+
+  await pressButton('Delete for good');
+
+  await screen.findByText('Deletion not confirmed');
+  expect(listAnnouncements()).toEqual([
+    'Deletion not confirmed. Check your connection and try again.',
+  ]);
 });
 
 it('warns that a renewing plan keeps charging', async () => {

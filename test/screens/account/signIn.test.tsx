@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ApiUser } from '../../../dev/ApiUser';
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { FakeAuth } from '../../fakes/FakeAuth';
-import { openSettingsRow } from '../../support/accountInteractions';
+import { listAnnouncements, openSettingsRow } from '../../support/accountInteractions';
 import { pressButton } from '../../support/interactions';
 import { relaunchApp, renderApp } from '../../support/renderApp';
 import { renderSignedInApp } from '../../support/renderSignedInApp';
@@ -78,6 +78,18 @@ it('asks to check the connection when the server is unreachable', async () => {
   await pressButton('Sign in with Apple');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Check your connection/);
+});
+
+it('announces a failure once', async () => {
+  const { api } = await openSignedOutAccount();
+  api.availability = 'offline';
+
+  await pressButton('Sign in with Apple');
+
+  await screen.findByRole('alert');
+  expect(listAnnouncements()).toEqual([
+    'Sign-in did not work. Check your connection and try again.',
+  ]);
 });
 
 it('finds the plan that the account bought on another phone', async () => {

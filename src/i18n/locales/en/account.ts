@@ -12,7 +12,7 @@ export const account = {
   signedOut: {
     title: 'Sign in for backup, sync and sharing',
     message: 'An account is only for the monthly plan. Everything else works without one.',
-    privacyNote: 'No password. Verdue stores neither your name nor your email address.',
+    privacyNote: 'No password. Your account holds neither your name nor your email address.',
     lastProvider: 'You last signed in with {{provider}}.',
   },
   expired: {
@@ -49,7 +49,8 @@ export const account = {
     planTitle: 'This does not cancel your plan',
     planMessage: 'Cancel it in {{store}} so that you are not charged again.',
     confirm: 'Delete for good',
-    failed: 'The deletion could not be confirmed. Check your connection and try again.',
+    failedTitle: 'Deletion not confirmed',
+    failedMessage: 'Check your connection and try again.',
     done: 'Account deleted. Your places stay on this phone.',
   },
 } as const;
