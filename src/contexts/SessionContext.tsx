@@ -23,7 +23,7 @@ export interface Plan {
   state: PlanState;
   currentPeriodEnd: number | null;
   /** What became of a purchase that the store still held at the last check. */
-  resumedOutcome: PurchaseOutcome;
+  checkOutcome: PurchaseOutcome;
 }
 
 const PLAN_QUERY_KEY = 'plan';
@@ -42,7 +42,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const canCheck = useIsConnected() && userId !== undefined;
 
   const {
-    data: resumedOutcome = 'none',
+    data: checkOutcome = 'none',
     dataUpdatedAt,
     errorUpdatedAt,
   } = useQuery({
@@ -68,8 +68,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const state = isChecking ? 'checking' : getPlanState(subscription, now);
   const { currentPeriodEnd } = subscription;
   const plan = useMemo(
-    () => ({ state, currentPeriodEnd, resumedOutcome }),
-    [state, currentPeriodEnd, resumedOutcome],
+    () => ({ state, currentPeriodEnd, checkOutcome }),
+    [state, currentPeriodEnd, checkOutcome],
   );
 
   return <PlanContext value={plan}>{children}</PlanContext>;

@@ -9,12 +9,12 @@ import { useStoreLabel } from './useStoreLabel';
 export function ManagePlanButton(props: Pick<ButtonProps, 'tone' | 'size'>): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices();
-  const store = useStoreLabel();
+  const storeLabel = useStoreLabel();
   const openUrl = useOpenUrl();
 
   return (
     <Button
-      label={t('plan.manage', { store })}
+      label={t('plan.manage', { store: storeLabel })}
       icon="open-outline"
       onPress={() => openUrl(billing.manageUrl)}
       {...props}

@@ -17,13 +17,13 @@ const LINKS = [
 export function PlanFooter(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const store = useStoreLabel();
+  const storeLabel = useStoreLabel();
   const isCanceled = usePlan().state === 'canceled';
 
   return (
     <View>
       <Text variant="caption" color="textMuted" align="center">
-        {t(isCanceled ? 'plan.canceledNote' : 'plan.renewalNote', { store })}
+        {t(isCanceled ? 'plan.canceledNote' : 'plan.renewalNote', { store: storeLabel })}
       </Text>
       <View style={styles.links}>
         {LINKS.map(({ route, labelKey }) => (

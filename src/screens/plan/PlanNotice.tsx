@@ -1,6 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { useStoreLabel } from './useStoreLabel';
@@ -10,8 +9,9 @@ const ERROR_STYLE = { tone: 'dangerTonal', icon: 'alert-circle' } as const;
 const NOTICE_STYLES = {
   pending: { tone: 'tonal', icon: 'hourglass-outline' },
   unverified: { tone: 'tonal', icon: 'hourglass-outline' },
-  none: { tone: 'tonal', icon: 'information-circle' },
+  nothingToRestore: { tone: 'tonal', icon: 'information-circle' },
   paymentFailed: { tone: 'plan', icon: 'card-outline' },
+  ended: { tone: 'plan', icon: 'pause-circle' },
   unconfirmed: { tone: 'plan', icon: 'pause-circle' },
   storeUnavailable: { tone: 'neutral', icon: 'storefront-outline' },
   otherAccount: ERROR_STYLE,
@@ -25,16 +25,14 @@ export type PlanNoticeName = keyof typeof NOTICE_STYLES;
 
 export function PlanNotice({ name }: { name: PlanNoticeName }): ReactNode {
   const { t } = useTranslation();
-  const store = useStoreLabel();
-  const title = t(`plan.notices.${name}.title`);
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  const storeLabel = useStoreLabel();
 
   return (
     <Banner
       {...NOTICE_STYLES[name]}
-      title={title}
-      message={t(`plan.notices.${name}.message`, { store })}
+      title={t(`plan.notices.${name}.title`)}
+      message={t(`plan.notices.${name}.message`, { store: storeLabel })}
+      isAnnounced
     />
   );
 }

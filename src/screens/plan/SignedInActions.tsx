@@ -15,6 +15,7 @@ import { usePurchase } from './usePurchase';
 const STATE_NOTICES: Partial<Record<PlanState, PlanNoticeName>> = {
   pastDue: 'paymentFailed',
   onHold: 'paymentFailed',
+  ended: 'ended',
   unconfirmed: 'unconfirmed',
 };
 

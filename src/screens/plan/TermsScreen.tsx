@@ -19,7 +19,7 @@ const SECTIONS = [
 
 export function TermsScreen(): ReactNode {
   const { t } = useTranslation();
-  const store = useStoreLabel();
+  const storeLabel = useStoreLabel();
 
   return (
     <Screen title={t('plan.terms.title')}>
@@ -28,7 +28,7 @@ export function TermsScreen(): ReactNode {
           <ListRow
             key={name}
             title={t(`plan.terms.${name}.title`)}
-            subtitle={t(`plan.terms.${name}.message`, { store })}
+            subtitle={t(`plan.terms.${name}.message`, { store: storeLabel })}
             leading={<IconTile icon={icon} />}
           />
         ))}

@@ -1,16 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { purchasePlan, restorePlan, type PurchaseOutcome } from '../../account/purchases';
-import { ApiError } from '../../api/ApiError';
+import { purchasePlan, restorePlan } from '../../account/purchases';
 import { usePlan } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAccountDependencies } from '../../hooks/useAccountDependencies';
 import type { PlanNoticeName } from './PlanNotice';
+import {
+  getErrorNotice,
+  isNoticeObsolete,
+  OUTCOME_NOTICES,
+  type ActionName,
+} from './purchaseNotice';
 
 const ACTIONS = { purchase: purchasePlan, restore: restorePlan };
-
-type ActionName = keyof typeof ACTIONS;
 
 interface PurchaseControls {
   runAction: (actionName: ActionName) => void;
@@ -18,22 +21,10 @@ interface PurchaseControls {
   notice: PlanNoticeName | null;
 }
 
-function getOutcomeNotice(outcome: PurchaseOutcome): PlanNoticeName | null {
-  return outcome === 'subscribed' || outcome === 'canceled' ? null : outcome;
-}
-
-function getErrorNotice(actionName: ActionName, error: Error): PlanNoticeName {
-  if (actionName === 'restore') {
-    return 'restoreFailed';
-  }
-
-  return error instanceof ApiError ? 'offline' : 'failed';
-}
-
 export function usePurchase(userId: string): PurchaseControls {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { state, resumedOutcome } = usePlan();
+  const { state, checkOutcome } = usePlan();
   const dependencies = useAccountDependencies();
 
   const mutation = useMutation({
@@ -51,23 +42,21 @@ export function usePurchase(userId: string): PurchaseControls {
   function getNotice(): PlanNoticeName | null {
     switch (mutation.status) {
       case 'idle':
-        return resumedOutcome === 'none' ? null : getOutcomeNotice(resumedOutcome);
+        return OUTCOME_NOTICES.check[checkOutcome];
       case 'pending':
         return null;
       case 'success':
-        return getOutcomeNotice(mutation.data);
+        return OUTCOME_NOTICES[mutation.variables][mutation.data];
       case 'error':
         return getErrorNotice(mutation.variables, mutation.error);
     }
   }
 
   const notice = getNotice();
-  // A purchase that was pending or unverified can complete while its notice is shown.
-  const isNoticeObsolete = state === 'active' && (notice === 'pending' || notice === 'unverified');
 
   return {
     runAction: mutation.mutate,
     runningAction: mutation.isPending ? mutation.variables : null,
-    notice: isNoticeObsolete ? null : notice,
+    notice: notice && isNoticeObsolete(notice, state) ? null : notice,
   };
 }

@@ -80,6 +80,14 @@ it('notices a refund on foreground', async () => {
   expect(await screen.findByText(ENDED_TITLE)).toBeOnTheScreen();
 });
 
+it('explains the lapse on the screen that the banner opens', async () => {
+  await renderSignedInApp({ plan: 'lapsed' });
+
+  await pressButton(/Renew$/);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Shared groups are read-only/);
+});
+
 it('renews the plan from the banner', async () => {
   await renderSignedInApp({ plan: 'lapsed' });
 

@@ -2,7 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ApiUser } from '../../../dev/ApiUser';
 import { FakeBilling } from '../../fakes/FakeBilling';
-import { openSettingsRow, SUBSCRIBE_LABEL } from '../../support/accountInteractions';
+import {
+  listAnnouncements,
+  openSettingsRow,
+  SUBSCRIBE_LABEL,
+} from '../../support/accountInteractions';
 import { pressButton } from '../../support/interactions';
 import { relaunchApp } from '../../support/renderApp';
 import { renderSignedInApp } from '../../support/renderSignedInApp';
@@ -97,6 +101,38 @@ describe('Subscribe', () => {
     expect(screen.queryByText('Your purchase is pending')).toBeNull();
   });
 
+  it('announces a pending purchase once', async () => {
+    const { billing } = await openPlan();
+    billing.purchase.mockResolvedValue({ state: 'pending' });
+
+    await pressButton(SUBSCRIBE_LABEL);
+
+    await screen.findByText('Your purchase is pending');
+    expect(listAnnouncements()).toEqual([expect.stringMatching(/^Your purchase is pending/)]);
+  });
+
+  it('removes a failure when the store completes the purchase after all', async () => {
+    const { billing } = await openPlan();
+    billing.purchase.mockRejectedValue(new Error('Purchase interrupted'));
+    await pressButton(SUBSCRIBE_LABEL);
+    await screen.findByText('The purchase did not go through');
+
+    billing.addPurchase();
+    await act(async () => billing.notifyListeners());
+
+    await screen.findByText('Active');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('reports a failure when the store returns an expired purchase', async () => {
+    const { billing } = await openPlan();
+    billing.purchase.mockResolvedValue(billing.addPurchase('dev:lapsed'));
+
+    await pressButton(SUBSCRIBE_LABEL);
+
+    expect(await screen.findByText('The purchase did not go through')).toBeOnTheScreen();
+  });
+
   it('verifies the purchase at the next launch when its verification failed', async () => {
     const { api, services } = await openPlan();
     const restoreRoute = api.failRoute('post', VERIFY_PATH, 503, 'store_unavailable');
@@ -138,6 +174,16 @@ describe('Restore purchase', () => {
     await pressButton('Restore purchase');
 
     expect(await screen.findByText('No purchase to restore')).toBeOnTheScreen();
+  });
+
+  it('asks to try again when the server is unreachable', async () => {
+    const { api, billing } = await openPlan();
+    billing.restore.mockResolvedValue(billing.addPurchase());
+    api.availability = 'offline';
+
+    await pressButton('Restore purchase');
+
+    expect(await screen.findByText('Your purchase could not be restored')).toBeOnTheScreen();
   });
 
   it('says so when the purchase belongs to another account', async () => {

@@ -54,7 +54,7 @@ export const plan = {
       title: 'Your purchase is not confirmed yet',
       message: 'Verdue checks it again when you next open the app. You will not be charged twice.',
     },
-    none: {
+    nothingToRestore: {
       title: 'No purchase to restore',
       message: 'Check that this phone uses the store account that you subscribed with.',
     },
@@ -85,6 +85,10 @@ export const plan = {
     unconfirmed: {
       title: 'Your renewal is not confirmed yet',
       message: 'Check your connection. Sync resumes as soon as Verdue can confirm it.',
+    },
+    ended: {
+      title: 'Sync is paused',
+      message: 'Shared groups are read-only until you renew. Your own places still work.',
     },
     paymentFailed: {
       title: 'Your last payment failed',
