@@ -6,7 +6,7 @@ import type { AppStore } from '../store/appState';
 import { applyImport } from './applyImport';
 import type { DateOrder } from './ImportError';
 import type { DoneStage, ImportStage } from './importStage';
-import type { ParsedImport } from './parsedImport';
+import type { ParsedImport, SkippedRow } from './parsedImport';
 import { planImport, type ImportPlan } from './planImport';
 import { splitProgress, yieldToEventLoop, type ProgressListener } from './progress';
 import { readPickedFile } from './readPickedFile';
@@ -18,8 +18,8 @@ export interface ImportSessionState {
   stage: ImportStage;
   /** The import that can still be undone. */
   lastImport: DoneStage | null;
-  /** True while the user looks up a skipped row on another screen. */
-  isSuspended: boolean;
+  /** The skipped row that the user is looking up in Search. */
+  searchedRow: SkippedRow | null;
 }
 
 /** The stages of an import. The session outlives its screen, which closes when Search opens. */
@@ -27,7 +27,7 @@ export class ImportSession {
   readonly state = createStore<ImportSessionState>(() => ({
     stage: { name: 'start' },
     lastImport: null,
-    isSuspended: false,
+    searchedRow: null,
   }));
 
   private readonly store: AppStore;
@@ -139,8 +139,8 @@ export class ImportSession {
     this.setStage({ name: 'start' });
   }
 
-  setSuspended(isSuspended: boolean): void {
-    this.state.setState({ isSuspended });
+  setSearchedRow(searchedRow: SkippedRow | null): void {
+    this.state.setState({ searchedRow });
   }
 
   private setStage(stage: ImportStage): void {

@@ -59,6 +59,23 @@ test('returns from Search to the pending import', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Find Gelateria Blu' })).toBeVisible();
 });
 
+test('returns from Search to the same row of a long list', async ({ page }) => {
+  const names = Array.from({ length: 60 }, (_, index) => `Place ${index}`);
+  const findButton = page.getByRole('button', { name: 'Find Place 59' });
+  await openImportScreen(page, 'fresh');
+  await chooseFile(page, 'Want to go.csv', Buffer.from(['Title', ...names].join('\n')));
+  await page.getByText('Place 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(findButton).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await findButton.click();
+
+  await pressButton(page, 'Back to import');
+
+  await expect(findButton).toBeInViewport();
+});
+
 test('restores a backup on another phone', async ({ page, openDevice }) => {
   await openImportScreen(page, 'demo');
   const { name, buffer } = await downloadExport(page, /^Export a backup/);

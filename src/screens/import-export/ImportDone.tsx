@@ -17,7 +17,8 @@ export function ImportDone({ stage }: { stage: DoneStage }): ReactNode {
   const session = useImportSession();
   const undoImport = useUndoImport();
   const { fileName, plan, receipt } = stage;
-  const message = t('importExport.done.message', {
+  const messageKey = plan.counts.visitCount > 0 ? 'placesAndVisitsAdded' : 'placesAdded';
+  const message = t(`importExport.done.${messageKey}`, {
     places: t('common.places', { count: plan.counts.placeCount }),
     visits: t('common.visits', { count: plan.counts.visitCount }),
     fileName,
@@ -35,7 +36,7 @@ export function ImportDone({ stage }: { stage: DoneStage }): ReactNode {
     <PlanList
       fileName={fileName}
       plan={plan}
-      tab="skipped"
+      tab={plan.skippedRows.length > 0 ? 'skipped' : 'new'}
       header={
         <ImportHero icon="checkmark-done" title={t('importExport.done.title')} message={message}>
           {plan.counts.placeCount > 0 && (

@@ -36,10 +36,10 @@ export function ImportExportScreen(): ReactNode {
   const hasOwnList = stage.name === 'preview' || stage.name === 'done';
 
   useEffect(() => {
-    session.setSuspended(false);
+    session.setSearchedRow(null);
 
     return () => {
-      if (!session.state.getState().isSuspended) {
+      if (!session.state.getState().searchedRow) {
         session.resetStage();
       }
     };

@@ -42,7 +42,7 @@ export function ImportPreview({ stage }: { stage: PreviewStage }): ReactNode {
   const session = useImportSession();
   const groups = useAppState((state) => state.groups);
   const entries = useAppState((state) => state.entries);
-  const isBackFromSearch = useImportState((state) => state.isSuspended);
+  const isBackFromSearch = useImportState((state) => state.searchedRow !== null);
   const { fileName, plan } = stage;
   const [tab, setTab] = useState(isBackFromSearch ? 'skipped' : findFirstTabWithRows(plan));
   const confirmLabel = formatConfirmLabel(plan.counts);

@@ -1,5 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +21,7 @@ import { spacing } from '../../styles/tokens';
 import { listItems, needsPosition, type ListItem, type PreviewTab } from './listItems';
 import { DestinationTitle, NewPlaceRow, SavedPlaceRow } from './PlaceRows';
 import { SkippedRowItem } from './SkippedRowItem';
+import { useImportState } from './useImportSession';
 
 interface PlanListProps extends PropsWithChildren {
   fileName: string;
@@ -34,6 +41,16 @@ function useSavedNames(plan: ImportPlan): ReadonlySet<string> {
   );
 }
 
+/** Back from Search, the list opens at the row that was looked up. */
+function useInitialScrollIndex(items: ListItem[]): number | undefined {
+  const searchedRow = useImportState((state) => state.searchedRow);
+  const [index] = useState(() =>
+    items.findIndex((item) => item.type === 'skippedRow' && item.row === searchedRow),
+  );
+
+  return index === -1 ? undefined : index;
+}
+
 /** The rows of one tab of `plan`. Its children are the buttons that stay below the list. */
 export function PlanList({
   fileName,
@@ -48,6 +65,7 @@ export function PlanList({
   const insets = useSafeAreaInsets();
   const savedNames = useSavedNames(plan);
   const items = useMemo(() => listItems(plan, tab), [plan, tab]);
+  const initialScrollIndex = useInitialScrollIndex(items);
 
   function renderContent(item: ListItem): ReactNode {
     switch (item.type) {
@@ -81,6 +99,7 @@ export function PlanList({
       <FlashList
         data={items}
         renderItem={renderItem}
+        initialScrollIndex={initialScrollIndex}
         getItemType={(item) => item.type}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyMessage}

@@ -9,9 +9,9 @@ import { useImportState } from './useImportSession';
 export function ResumeImportChip(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSuspended = useImportState((state) => state.isSuspended);
+  const searchedRow = useImportState((state) => state.searchedRow);
 
-  if (!isSuspended) {
+  if (!searchedRow) {
     return null;
   }
 

@@ -36,7 +36,7 @@ export function SkippedRowItem({ row, fileName, savedNames }: SkippedRowItemProp
   ];
 
   function openSearch(): void {
-    session.setSuspended(true);
+    session.setSearchedRow(row);
     navigation.popTo('Tabs', { screen: 'Map', params: { searchText: name } });
   }
 

@@ -43,6 +43,22 @@ it('offers no import when every place is already saved', async () => {
   expect(screen.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
 });
 
+it('lists the imported places when no row was skipped', async () => {
+  await chooseFile(CSV);
+
+  await importPlaces();
+
+  expect(await screen.findByText('Norte')).toBeOnTheScreen();
+});
+
+it('does not mention visits after importing a file without any', async () => {
+  await chooseFile(buildCsv('Sur,10,20', 'Norte,11,21'));
+
+  await importPlaces();
+
+  expect(screen.getByText('2 places added from Favorites.csv')).toBeOnTheScreen();
+});
+
 it('shows the imported places on the map', async () => {
   await chooseFile(CSV);
   await importPlaces();

@@ -192,7 +192,8 @@ export const importExport = {
   },
   done: {
     title: 'Import complete',
-    message: '{{places}} and {{visits}} added from {{fileName}}',
+    placesAdded: '{{places}} added from {{fileName}}',
+    placesAndVisitsAdded: '{{places}} and {{visits}} added from {{fileName}}',
     lastImport: 'Review or undo last import',
     showOnMap: 'Show on the map',
   },
