@@ -34,6 +34,14 @@ it.each([
   expect(skippedRows).toMatchObject([{ name: 'Sur', reason }]);
 });
 
+it('keeps the angle brackets and blank lines of a plain description', async () => {
+  const description = '<description>Soup\n\n&lt;cash only&gt;</description>';
+
+  const { places } = await parseKml(buildPlacemark('Sur', description));
+
+  expect(places[0].note).toBe('Soup\n\n<cash only>');
+});
+
 it('reads the last visit from a column of a My Maps layer', async () => {
   const data = '<Data name="Last visit"><value>22/12/2026</value></Data>';
 

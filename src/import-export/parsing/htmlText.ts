@@ -1,5 +1,7 @@
 import { DOMParser } from '@xmldom/xmldom';
 
+/** A description without one is plain text, in which `<cash only>` is not a tag. */
+const CLOSING_OR_VOID_TAG = /<(?:\/[a-z]|(?:br|hr|img|p)\b)/i;
 const HIDDEN_ELEMENT = /<(script|style)\b[\s\S]*?(?:<\/\1>|$)/gi;
 const LINE_BREAK_TAG = /<(?:br|\/p|\/div|\/li|\/tr|\/h\d)\b[^<>]*>/gi;
 const CELL_END_TAG = /<\/t[dh]>/gi;
@@ -19,6 +21,10 @@ function decodeEntities(text: string): string {
 
 /** Tags are removed by pattern, because xmldom refuses the unbalanced HTML that descriptions hold. */
 export function convertHtmlToText(html: string): string {
+  if (!CLOSING_OR_VOID_TAG.test(html)) {
+    return decodeEntities(html);
+  }
+
   const text = html
     .replace(HIDDEN_ELEMENT, '')
     .replace(LINE_BREAK_TAG, '\n')
