@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconIllustration } from '../../components/IconIllustration';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AmbiguousDateProblem } from '../../import-export/ImportError';
-import { useAnnouncement } from './useAnnouncement';
 import { useImportSession } from './useImportSession';
 
 export function DateQuestion({ problem }: { problem: AmbiguousDateProblem }): ReactNode {

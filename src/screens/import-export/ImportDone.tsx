@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { DoneStage } from '../../import-export/importStage';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ImportHero } from './ImportHero';
 import { PlanList } from './PlanList';
-import { useAnnouncement } from './useAnnouncement';
 import { useImportSession } from './useImportSession';
 import { useUndoImport } from './useUndoImport';
 

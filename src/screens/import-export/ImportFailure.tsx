@@ -5,9 +5,9 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconIllustration } from '../../components/IconIllustration';
 import { Tag } from '../../components/Tag';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { i18n } from '../../i18n';
 import type { FailedStage } from '../../import-export/importStage';
-import { useAnnouncement } from './useAnnouncement';
 import { useChooseFile } from './useChooseFile';
 import { useImportSession } from './useImportSession';
 

@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { useAppState } from '../../contexts/StoreContext';
 import { useToast } from '../../contexts/ToastContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { i18n } from '../../i18n';
 import type { PreviewStage } from '../../import-export/importStage';
 import type { ImportCounts, ImportPlan } from '../../import-export/planImport';
@@ -16,7 +17,6 @@ import { IgnoredColumnsBanner } from './IgnoredColumnsBanner';
 import { countRowsByTab, PREVIEW_TABS, type PreviewTab } from './listItems';
 import { PlanList } from './PlanList';
 import { PreviewSummary } from './PreviewSummary';
-import { useAnnouncement } from './useAnnouncement';
 import { useImportSession, useImportState } from './useImportSession';
 
 /** Returns null when the import would add nothing. */

@@ -7,10 +7,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconIllustration } from '../../components/IconIllustration';
 import { Text } from '../../components/Text';
 import { createStylesHook } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ProgressStage } from '../../import-export/importStage';
 import { toPercent } from '../../import-export/progress';
 import { radius, spacing } from '../../styles/tokens';
-import { useAnnouncement } from './useAnnouncement';
 import { useImportSession } from './useImportSession';
 
 export function ImportProgress({ stage }: { stage: ProgressStage }): ReactNode {
