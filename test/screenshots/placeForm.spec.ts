@@ -2,6 +2,7 @@ import { tapMap, tapPin, waitForMap } from '../e2e/support/map';
 import { openScenario, pressButton } from '../e2e/support/preview';
 import { getNameField, startAddingListedPlace } from '../e2e/support/search';
 import { captureMapState } from './captureMapState';
+import { disconnectApp } from './disconnectApp';
 import { test } from './fixtures';
 
 test.beforeEach(async ({ page }) => {
@@ -29,8 +30,8 @@ test('place form: nothing found', async ({ page }) => {
   await captureMapState(page, 'place-form-nothing-found', 'No name found here');
 });
 
-test('place form: offline', async ({ page, context }) => {
-  await context.setOffline(true);
+test('place form: offline', async ({ page }) => {
+  await disconnectApp(page);
 
   await pressButton(page, 'Add a place');
 

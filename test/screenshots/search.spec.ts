@@ -4,6 +4,7 @@ import { openScenario, pressButton } from '../e2e/support/preview';
 import { LISTED_PLACE, openSearch, searchCategory } from '../e2e/support/search';
 import { captureMapState } from './captureMapState';
 import { captureState } from './captureState';
+import { disconnectApp } from './disconnectApp';
 import { expect, test } from './fixtures';
 
 const SEARCH_URL = '**/places/search?*';
@@ -65,8 +66,8 @@ for (const [state, text, expectedText] of [
   });
 }
 
-test('search: offline', async ({ page, context }) => {
-  await context.setOffline(true);
+test('search: offline', async ({ page }) => {
+  await disconnectApp(page);
 
   await openSearch(page);
 

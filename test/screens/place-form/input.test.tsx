@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildEntry } from '../../support/builders';
-import { openPlaceSheet, pressButton } from '../../support/interactions';
+import { pressButton } from '../../support/interactions';
 import { fillField, readStoredPlaces, renderMap, tapMap } from '../../support/mapSteps';
+import { renderEditForm, SAVED_DETAILS } from './renderEditForm';
 
 describe('adding', () => {
   let services;
@@ -72,17 +72,10 @@ describe('adding', () => {
 });
 
 describe('editing', () => {
-  const details = {
-    address: 'Maldonado 2130',
-    providerId: 'p_9',
-    hoursJson: '{"mon":["08:00","18:00"]}',
-  };
   let app;
 
   beforeEach(async () => {
-    app = await renderMap({ entries: [buildEntry({ name: 'Café Lune', ...details })] });
-    await openPlaceSheet('Café Lune');
-    await pressButton('Edit');
+    app = await renderEditForm();
   });
 
   it('returns to the sheet with the new name', async () => {
@@ -98,7 +91,7 @@ describe('editing', () => {
 
     await pressButton('Save');
 
-    expect(await readStoredPlaces(app.services)).toMatchObject([details]);
+    expect(await readStoredPlaces(app.services)).toMatchObject([SAVED_DETAILS]);
   });
 
   it('sends no coordinates while the pin is not moved', async () => {

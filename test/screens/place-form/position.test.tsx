@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 
 import { PLACE_RECORDS } from '../../../dev/fake-api/placeRecords';
 import { FakeLocation } from '../../fakes/FakeLocation';
-import { buildEntry, buildGroup, TEST_POSITION } from '../../support/builders';
+import { buildGroup, TEST_POSITION } from '../../support/builders';
 import { getPositionNorth } from '../../support/getPositionNorth';
-import { openPlaceSheet, pressButton, selectOption } from '../../support/interactions';
+import { pressButton, selectOption } from '../../support/interactions';
 import {
   fillField,
   panMap,
@@ -16,6 +16,7 @@ import {
   tapMap,
   tapMapAt,
 } from '../../support/mapSteps';
+import { renderEditForm, SAVED_DETAILS } from './renderEditForm';
 
 const { granoFino, tallerDePasta } = PLACE_RECORDS;
 const UNLISTED_POSITION = getPositionNorth(2000);
@@ -90,17 +91,10 @@ describe('adjusting a new pin', () => {
 });
 
 describe('adjusting a saved place', () => {
-  const details = {
-    address: 'Maldonado 2130',
-    providerId: 'p_9',
-    hoursJson: '{"mon":["08:00","18:00"]}',
-  };
   let app;
 
   beforeEach(async () => {
-    app = await renderMap({ entries: [buildEntry({ name: 'Café Lune', ...details })] });
-    await openPlaceSheet('Café Lune');
-    await pressButton('Edit');
+    app = await renderEditForm();
   });
 
   it('takes the new address, but not the name or hours of the place there', async () => {
@@ -137,7 +131,7 @@ describe('adjusting a saved place', () => {
 
     await pressButton('Save');
 
-    expect(await readStoredPlaces(app.services)).toMatchObject([{ ...entrance, ...details }]);
+    expect(await readStoredPlaces(app.services)).toMatchObject([{ ...entrance, ...SAVED_DETAILS }]);
   });
 
   it('asks before discarding the move', async () => {

@@ -20,7 +20,7 @@ export const placeForm = {
   nameHints: {
     pending: 'Looking up this spot…',
     filled: 'Name filled in from the map',
-    notFound: 'No name found here. Type your own.',
+    notFound: 'No name found here. Type one.',
     offline: 'You are offline. Type the name.',
     missing: 'Type the name to save this spot',
     typed: 'It starts out as never visited',
