@@ -8,7 +8,8 @@ const OPTIONAL_MARKS =
 
 // Chinese, Japanese and Korean words are often too short to hold a trigram. Set apart by spaces,
 // each character is a word to pg_trgm, which pads it into trigrams.
-const SYLLABIC_CHARACTERS = /[\p{Script=Han}\p{Script=Hangul}]/gu;
+const SYLLABIC_CHARACTERS =
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
 const TRIGRAM = new RegExp(`[\\p{L}\\p{N}]{3}| ${SYLLABIC_CHARACTERS.source}`, 'u');
 
 /** Letters that Unicode normalization does not decompose. */

@@ -15,7 +15,7 @@ export const osmPlaceTable = pgTable(
     hours: json().$type<OpeningHours>(),
   },
   (table) => [
-    // A custom migration adds INCLUDE (provider_id, search_name, categories), which Drizzle lacks.
+    // Drizzle lacks INCLUDE. Custom migrations make this index covering, and add one per category.
     index('osm_place_location_index').using('gist', table.location),
     index('osm_place_search_name_index').using(
       'gin',

@@ -21,9 +21,10 @@ export const MAX_NAME_MATCH_COUNT = 5_000;
 
 const { providerId, searchName, categories, location } = osmPlaceTable;
 
-const RESULT_COLUMNS = sql.raw(
-  'provider_id AS "providerId", name, location[1] AS lat, location[0] AS lng, address, hours',
-);
+const RESULT_COLUMNS = sql`
+  provider_id AS "providerId", name, location[1] AS lat, location[0] AS lng,
+  categories[1] AS category, address, hours
+`;
 
 @Injectable()
 export class PlaceSearchRepository {

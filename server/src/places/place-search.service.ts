@@ -16,7 +16,9 @@ const MAX_GROWTH_FACTOR = 4;
 /** A smaller circle holds too few places to tell whether a name is rare. */
 const MIN_SAMPLE_RADIUS_M = 64_000;
 /** Scanning a larger circle costs more than reading every match from the trigram index. */
-const RARE_NAME_RADIUS_M = 450_000;
+const RARE_NAME_RADIUS_M = 300_000;
+/** A category has its own index, in which a circle this much wider holds about as many places. */
+const CATEGORY_RADIUS_SCALE = 3;
 
 const QUERY_CANCELED_SQL_STATE = '57014';
 
@@ -48,6 +50,7 @@ export class PlaceSearchService {
   private async searchOutward(filter: SearchFilter): Promise<SearchResult[]> {
     // A larger circle would cost nearly as much as the whole box.
     const maxRadiusM = getBoxRadiusM(filter.bbox) / 2;
+    const radiusScale = filter.category ? CATEGORY_RADIUS_SCALE : 1;
     let radiusM = INITIAL_RADIUS_M;
     let canUseNameIndex = hasTrigram(filter.foldedText);
 
@@ -60,7 +63,9 @@ export class PlaceSearchService {
       }
 
       const estimatedRadiusM = estimateRequiredRadiusM(radiusM, nearbyMatches.length);
-      const isRareName = radiusM >= MIN_SAMPLE_RADIUS_M && estimatedRadiusM > RARE_NAME_RADIUS_M;
+      const isRareName =
+        radiusM >= MIN_SAMPLE_RADIUS_M * radiusScale &&
+        estimatedRadiusM > RARE_NAME_RADIUS_M * radiusScale;
       if (isRareName && canUseNameIndex) {
         const matches = await this.repository.findByNameIndex(filter);
         if (matches) {

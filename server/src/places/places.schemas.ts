@@ -86,6 +86,7 @@ export const searchResultSchema = z
     name: z.string(),
     lat: z.number(),
     lng: z.number(),
+    category: categorySchema,
     address: z.string().nullable(),
     hours: openingHoursSchema.nullable(),
   })

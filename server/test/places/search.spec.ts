@@ -20,6 +20,7 @@ describe('GET /places/search', () => {
     expect(response.body).toEqual([
       {
         ...CENTER,
+        category: 'cafe',
         providerId: cafe.providerId,
         name: 'Café Lune',
         address: '4 Rue Ex',
