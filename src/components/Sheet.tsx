@@ -23,6 +23,8 @@ interface SheetProps extends PropsWithChildren {
   /** Drawn between the backdrop and the sheet, for controls that float over the map. */
   overlay?: ReactNode;
   onHeightChange?: (height: number) => void;
+  /** Must remove the route once the user has closed the sheet. By default, it goes back. */
+  onClose?: () => void;
 }
 
 /**
@@ -35,6 +37,7 @@ export function Sheet({
   hasUnsavedChanges = false,
   overlay,
   onHeightChange,
+  onClose,
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -62,7 +65,13 @@ export function Sheet({
   }
 
   function removeRoute(): void {
-    if (navigation.isFocused()) {
+    if (!navigation.isFocused()) {
+      return;
+    }
+
+    if (onClose) {
+      onClose();
+    } else {
       navigation.goBack();
     }
   }
