@@ -1,10 +1,6 @@
 /** The fixed place data of the fake API: made-up places in and around the demo district. */
-import type { OpeningHours, PlaceCategory, PlaceSearchResult } from '../../src/api/generated';
+import type { OpeningHours, PlaceSearchResult } from '../../src/api/generated';
 import { WEEKDAYS } from '../../src/domain/weeklyHours';
-
-export interface PlaceRecord extends PlaceSearchResult {
-  category: PlaceCategory;
-}
 
 function createDailyHours(opening: string, closing: string): OpeningHours {
   return Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, [opening, closing]]));
@@ -47,7 +43,7 @@ export const PLACE_RECORDS = {
     address: 'Piedras 237',
     hours: null,
   },
-} satisfies Record<string, PlaceRecord>;
+} satisfies Record<string, PlaceSearchResult>;
 
 /** An address with no named place near it. */
 export const ADDRESS_RECORD = { lat: -34.9035, lng: -56.1612, address: 'Francisco Araucho 1382' };

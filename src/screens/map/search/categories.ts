@@ -1,7 +1,8 @@
 import type { PlaceCategory } from '../../../api/generated';
 import type { IconName } from '../../../components/Icon';
 
-export const CATEGORY_ICONS: Record<PlaceCategory | 'other', IconName> = {
+/** In the order of the chips. */
+export const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
   cafe: 'cafe-outline',
   restaurant: 'restaurant-outline',
   bar: 'wine-outline',
@@ -10,16 +11,6 @@ export const CATEGORY_ICONS: Record<PlaceCategory | 'other', IconName> = {
   dessert: 'ice-cream-outline',
   park: 'leaf-outline',
   culture: 'color-palette-outline',
-  other: 'location-outline',
 };
 
-export const CATEGORIES: PlaceCategory[] = [
-  'cafe',
-  'restaurant',
-  'bar',
-  'bakery',
-  'fast_food',
-  'dessert',
-  'park',
-  'culture',
-];
+export const CATEGORIES = Object.keys(CATEGORY_ICONS) as PlaceCategory[];

@@ -21,7 +21,7 @@ export interface SearchCriteria {
 export interface FoundPlace extends PlaceListing, Coordinates {
   providerId: string;
   name: string;
-  category: PlaceCategory | 'other';
+  category: PlaceCategory;
 }
 
 export interface SearchOutcome {
@@ -82,11 +82,7 @@ export async function searchMap(
     },
   });
 
-  const places = results.map((result): FoundPlace => ({
-    ...toPlaceListing(result),
-    ...result,
-    category: category ?? 'other',
-  }));
+  const places = results.map((result): FoundPlace => ({ ...toPlaceListing(result), ...result }));
   const revealingCamera = getRevealingCamera(
     places.slice(0, REVEALED_RESULT_COUNT),
     camera,
