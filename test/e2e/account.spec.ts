@@ -53,3 +53,16 @@ test('deleting the account keeps the places on the phone', async ({ page }) => {
   await openTab(page, 'Lists');
   await expect(page.getByRole('button', { name: 'Visited today: Horno Sur' })).toBeVisible();
 });
+
+test('a failed sign-in leaves a button in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openScenario(page, 'sign-in-fails');
+  await openSettingsRow(page, 'Account');
+
+  await pressButton(page, 'Sign in with Apple');
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign in with Apple' })).toBeInViewport({
+    ratio: 1,
+  });
+});

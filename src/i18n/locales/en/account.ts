@@ -11,7 +11,7 @@ export const account = {
   },
   signedOut: {
     title: 'Sign in for backup, sync and sharing',
-    message: 'An account is only for the monthly plan. Everything else works without one.',
+    message: 'Only the monthly plan needs an account. The rest works without.',
     privacyNote: 'No password. Your account holds neither your name nor your email address.',
     lastProvider: 'You last signed in with {{provider}}.',
   },
@@ -22,7 +22,7 @@ export const account = {
   signIn: {
     inProgress: 'Signing in…',
     failedTitle: 'Sign-in did not work',
-    failedMessage: 'Nothing was changed. Try again in a moment.',
+    failedMessage: 'Try again in a moment.',
     offlineMessage: 'Check your connection and try again.',
   },
   userCode: {
