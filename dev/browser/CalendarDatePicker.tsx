@@ -52,7 +52,7 @@ export function CalendarDatePicker({
           onPress={() => setMonthsAgo(monthsAgo - 1)}
         />
       </View>
-      <View style={styles.grid}>
+      <View testID="calendar" style={styles.grid}>
         {moment.weekdaysMin().map((weekday) => (
           <Text
             key={weekday}

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import axe from 'axe-core';
 import { mkdir, writeFile } from 'node:fs/promises';
 
 import { expect } from '../e2e/support/fixtures';
+import { findSeriousViolations, findSmallTargets } from './accessibilityChecks';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const PHONE = { width: 390, height: 844 };
@@ -33,16 +33,7 @@ async function captureSettledFrame(page: Page) {
   return frame;
 }
 
-async function findSeriousViolations(page: Page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run('.phone'));
-
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
-}
-
-/** Saves the page as `<name>.light.png`, `.dark.png` and `.small.png`, and checks each with axe. */
+/** Saves the page as `<name>.light.png`, `.dark.png` and `.small.png`, and checks its accessibility. */
 export async function captureState(page: Page, name: string) {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 
@@ -52,6 +43,7 @@ export async function captureState(page: Page, name: string) {
     await writeFile(`${OUTPUT_DIRECTORY}/${name}.${suffix}.png`, await captureSettledFrame(page));
 
     expect.soft(await findSeriousViolations(page), `${name}.${suffix}`).toEqual([]);
+    expect.soft(await findSmallTargets(page), `${name}.${suffix}`).toEqual([]);
   }
 
   await page.setViewportSize(PHONE);

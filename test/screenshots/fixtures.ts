@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '../../src/api/timeoutAdapter';
 import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS } from '../../src/styles/tokens';
 import { test as baseTest, expect } from '../e2e/support/fixtures';
 
@@ -13,7 +14,7 @@ const EXPECTED_MESSAGES = [
   /BackHandler is not supported on web/,
 ];
 
-/** Capturing a state takes longer than a toast lasts. */
+/** Capturing a state takes longer than a toast or a pending request lasts. */
 function disableTimeouts(disabledDelays: number[]) {
   const startTimer = window.setTimeout;
 
@@ -40,7 +41,11 @@ export const test = baseTest.extend({
         messages.push(message.text());
       }
     });
-    await page.addInitScript(disableTimeouts, [TOAST_DURATION_MS, ACTION_TOAST_DURATION_MS]);
+    await page.addInitScript(disableTimeouts, [
+      TOAST_DURATION_MS,
+      ACTION_TOAST_DURATION_MS,
+      REQUEST_TIMEOUT_MS,
+    ]);
 
     await provide(page);
 
