@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePlan } from '../contexts/SessionContext';
 import { useAppStore } from '../contexts/StoreContext';
 import { createStylesHook } from '../contexts/ThemeContext';
 import { useToast } from '../contexts/ToastContext';
@@ -19,6 +20,7 @@ export function ReadOnlyGroupNotice({ group }: { group: Group }): ReactNode {
   const styles = useStyles();
   const store = useAppStore();
   const viewer = useViewer();
+  const isCheckingRenewal = usePlan().state === 'checking';
   const groupNames = useSyncGroupNames();
   const { showToast } = useToast();
 
@@ -27,7 +29,7 @@ export function ReadOnlyGroupNotice({ group }: { group: Group }): ReactNode {
     showToast({ message: t('sync.readOnly.copied', { name }) });
   }
 
-  if (!isGroupReadOnly(viewer, group)) {
+  if (isCheckingRenewal || !isGroupReadOnly(viewer, group)) {
     return null;
   }
 

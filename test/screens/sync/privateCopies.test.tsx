@@ -5,7 +5,7 @@ import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { EDIT_DEBOUNCE_MS, POLL_INTERVAL_MS } from '../../../src/sync/startSyncSchedule';
 import { buildEntry, buildGroup, TEST_GROUP_ID } from '../../support/builders';
 import { openPlaceSheet, pressButton } from '../../support/interactions';
-import { advanceTime } from '../../support/renderApp';
+import { advanceTime, resumeApp } from '../../support/renderApp';
 import { renderSignedInApp } from '../../support/renderSignedInApp';
 
 async function openSharedPlace() {
@@ -18,11 +18,21 @@ async function openSharedPlace() {
   await renderSignedInApp({ api, plan: 'active' });
   await openPlaceSheet('Café Lune');
 
-  return { owner, member };
+  return { api, owner, member };
 }
 
 it('shows no read-only notice while the plan is active', async () => {
   await openSharedPlace();
+
+  expect(screen.queryByText('This shared group is read-only')).toBeNull();
+});
+
+it('shows no read-only notice while the renewal is being checked', async () => {
+  const { api, member } = await openSharedPlace();
+  const { currentPeriodEnd } = api.database.usersByCode.get(member.userCode)!.subscription;
+  api.availability = 'slow';
+
+  await resumeApp(new Date(currentPeriodEnd!));
 
   expect(screen.queryByText('This shared group is read-only')).toBeNull();
 });
