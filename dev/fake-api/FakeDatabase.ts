@@ -70,11 +70,24 @@ export class FakeDatabase {
     this.memberships = this.memberships.filter((membership) => !shouldRemove(membership));
   }
 
+  listPendingInvitations(): Invitation[] {
+    return this.invitations.filter(
+      ({ status, expiresAt }) => status === 'pending' && Date.parse(expiresAt) > Date.now(),
+    );
+  }
+
+  isGroupShared(groupId: string): boolean {
+    return (
+      this.listMembers(groupId).length > 1 ||
+      this.listPendingInvitations().some((invitation) => invitation.groupId === groupId)
+    );
+  }
+
   listReadableRecords(userCode: string): FakeRecords {
     return {
       groups: [...this.groups.values()]
         .filter((group) => this.getRole(group.id, userCode))
-        .map((group) => ({ ...group, shared: this.listMembers(group.id).length > 1 })),
+        .map((group) => ({ ...group, shared: this.isGroupShared(group.id) })),
       places: [...this.places.values()].filter((place) => this.getRole(place.groupId, userCode)),
       visits: [...this.visits.values()].filter((visit) =>
         this.getRole(this.places.get(visit.placeId)?.groupId, userCode),

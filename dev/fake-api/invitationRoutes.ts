@@ -6,18 +6,12 @@ import { FakeHttpError, type FakeRequest, type FakeResponse, type FakeRoute } fr
 
 const INVITATION_LIFETIME_DAYS = 14;
 
-export function listPendingInvitations(database: FakeDatabase): Invitation[] {
-  return database.invitations.filter(
-    ({ status, expiresAt }) => status === 'pending' && Date.parse(expiresAt) > Date.now(),
-  );
-}
-
 export function createInvitationRoutes(database: FakeDatabase): FakeRoute[] {
   let invitationCount = 0;
 
   function listInvitations(request: FakeRequest): FakeResponse {
     const { userCode } = database.requireUser(request);
-    const body = listPendingInvitations(database).filter(({ toCode }) => toCode === userCode);
+    const body = database.listPendingInvitations().filter(({ toCode }) => toCode === userCode);
 
     return { status: 200, body };
   }
@@ -26,9 +20,9 @@ export function createInvitationRoutes(database: FakeDatabase): FakeRoute[] {
     const { userCode } = database.requireSubscriber(request);
     const { groupId, toCode } = request.body as InvitationRequest;
     const group = database.groups.get(groupId);
-    const isInvited = listPendingInvitations(database).some(
-      (pending) => pending.groupId === groupId && pending.toCode === toCode,
-    );
+    const isInvited = database
+      .listPendingInvitations()
+      .some((pending) => pending.groupId === groupId && pending.toCode === toCode);
 
     if (!group || group.deletedAt || !database.getRole(groupId, userCode)) {
       throw new FakeHttpError(404, 'group_not_found');

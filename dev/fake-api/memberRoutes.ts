@@ -1,7 +1,6 @@
 import type { GroupMembers } from '../../src/api/generated';
 import type { FakeDatabase } from './FakeDatabase';
 import { FakeHttpError, type FakeRequest, type FakeResponse, type FakeRoute } from './fakeRoute';
-import { listPendingInvitations } from './invitationRoutes';
 
 export function createMemberRoutes(database: FakeDatabase): FakeRoute[] {
   function requireMemberCode(request: FakeRequest): string {
@@ -20,7 +19,7 @@ export function createMemberRoutes(database: FakeDatabase): FakeRoute[] {
     const { id } = request.pathParams;
     const body: GroupMembers = {
       members: database.listMembers(id),
-      invitations: listPendingInvitations(database).filter(({ groupId }) => groupId === id),
+      invitations: database.listPendingInvitations().filter(({ groupId }) => groupId === id),
     };
 
     return { status: 200, body };

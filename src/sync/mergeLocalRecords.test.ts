@@ -1,3 +1,4 @@
+import { ApiUser } from '../../dev/ApiUser';
 import { FakeApi } from '../../dev/fake-api/FakeApi';
 import { getPositionNorth } from '../../test/support/getPositionNorth';
 import { setUpSharedGroup } from '../../test/support/setUpSharedGroup';
@@ -16,7 +17,7 @@ async function setUpDevices() {
     await syncInOrder(tablet, phone, tablet);
   }
 
-  return { tablet, phone, mergePhone };
+  return { connection, tablet, phone, mergePhone };
 }
 
 it('joins private groups of the same name', async () => {
@@ -92,4 +93,19 @@ it('adds nothing to a shared group or place of the same name', async () => {
   await syncInOrder(phone, owner);
 
   expect(owner.listPlaces()).toEqual([{ name: 'Café Lune', group: 'Lunch', dates: [] }]);
+});
+
+it('adds nothing to a group with a pending invitation', async () => {
+  const { connection, tablet, phone, mergePhone } = await setUpDevices();
+  const owner = await ApiUser.signIn(connection, 'user-a');
+  const invitee = await ApiUser.signIn(connection, 'user-b');
+  const group = tablet.addGroup('Lunch');
+  await tablet.sync();
+  const invitation = await owner.inviteUser(group.id, invitee.userCode);
+  phone.addPlace('Café Lune', { groupId: phone.addGroup('Lunch').id });
+
+  await mergePhone();
+  await invitee.acceptInvitation(invitation.id);
+
+  expect((await invitee.pullRecords()).places).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../database/database.js';
 import { matchAnyId } from '../sync/array-sql.js';
@@ -51,6 +51,39 @@ export function listPendingInvitations(
   );
 }
 
+/** Returns the invitations that are still stored as pending after their `expiresAt`. */
+export function listOverdueInvitations(
+  database: Database,
+  ownerCode: string,
+): Promise<Invitation[]> {
+  return listInvitations(
+    database,
+    eq(groupTable.ownerCode, ownerCode),
+    eq(invitationTable.status, 'pending'),
+    lte(invitationTable.expiresAt, new Date()),
+  );
+}
+
+function matchPendingInGroups(groupIds: string[]): SQL | undefined {
+  return and(matchAnyId(invitationTable.groupId, groupIds), eq(invitationTable.status, 'pending'));
+}
+
+export async function loadGroupIdsWithInvitation(
+  transaction: Transaction,
+  groupIds: string[],
+): Promise<Set<string>> {
+  if (groupIds.length === 0) {
+    return new Set();
+  }
+
+  const invitations = await transaction
+    .select({ groupId: invitationTable.groupId })
+    .from(invitationTable)
+    .where(matchPendingInGroups(groupIds));
+
+  return new Set(invitations.map(({ groupId }) => groupId));
+}
+
 export async function findInvitation(
   database: Database | Transaction,
   invitationId: string,
@@ -76,6 +109,7 @@ export async function insertInvitation(
   return serializeInvitation(invitation, group);
 }
 
+/** Only a pending invitation changes its status. */
 export async function setInvitationStatus(
   transaction: Transaction,
   invitationId: string,
@@ -84,7 +118,7 @@ export async function setInvitationStatus(
   await transaction
     .update(invitationTable)
     .set({ status })
-    .where(eq(invitationTable.id, invitationId));
+    .where(and(eq(invitationTable.id, invitationId), eq(invitationTable.status, 'pending')));
 }
 
 export async function revokePendingInvitations(
@@ -94,7 +128,5 @@ export async function revokePendingInvitations(
   await transaction
     .update(invitationTable)
     .set({ status: 'revoked' })
-    .where(
-      and(matchAnyId(invitationTable.groupId, groupIds), eq(invitationTable.status, 'pending')),
-    );
+    .where(matchPendingInGroups(groupIds));
 }

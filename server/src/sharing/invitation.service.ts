@@ -12,7 +12,7 @@ import {
   listPendingInvitations,
   setInvitationStatus,
 } from './invitation.queries.js';
-import { assertMember, grantAccess, lockGroup } from './locked-group.js';
+import { assertMember, grantAccess, lockGroup, publishGroup } from './locked-group.js';
 import { SharingException } from './sharing-exception.js';
 import type { Invitation, InvitationRequest } from './sharing.schemas.js';
 
@@ -59,7 +59,10 @@ export class InvitationService {
         throw new SharingException('invitee_needs_plan');
       }
 
-      return insertInvitation(transaction, group, toCode);
+      const invitation = await insertInvitation(transaction, group, toCode);
+      await publishGroup(transaction, group);
+
+      return invitation;
     });
   }
 
@@ -95,9 +98,11 @@ export class InvitationService {
 
   private closeInvitation(invitation: Invitation, status: 'declined' | 'revoked'): Promise<void> {
     return runWriteTransaction(this.database, async (transaction) => {
-      await lockGroup(transaction, invitation.groupId);
+      const group = await lockGroup(transaction, invitation.groupId);
       await this.assertPending(transaction, invitation.id);
+
       await setInvitationStatus(transaction, invitation.id, status);
+      await publishGroup(transaction, group);
     });
   }
 

@@ -2,6 +2,7 @@ import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { userTable } from '../auth/user.table.js';
 import { groupTable } from '../sync/records.table.js';
+import { INVITATION_STATUSES } from './sharing.schemas.js';
 
 /** The inviter is always the group's owner. */
 export const invitationTable = pgTable(
@@ -14,10 +15,8 @@ export const invitationTable = pgTable(
     toCode: text()
       .notNull()
       .references(() => userTable.userCode, { onDelete: 'cascade' }),
-    /** `expired` is not stored: it follows from `expiresAt`. */
-    status: text({ enum: ['pending', 'accepted', 'declined', 'revoked'] })
-      .notNull()
-      .default('pending'),
+    /** After `expiresAt`, a `pending` row counts as expired even before that status is stored. */
+    status: text({ enum: INVITATION_STATUSES }).notNull().default('pending'),
     createdAt: timestamp({ withTimezone: true }).notNull(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },

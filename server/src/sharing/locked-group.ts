@@ -37,17 +37,20 @@ export function assertMember(members: Member[], user: SessionUser): void {
   }
 }
 
-/** The other members receive the group again, because its `shared` field may have changed. */
-async function publishAccessChange(
+/**
+ * Sends the group to its members again, because its `shared` field may have changed. The users in
+ * `changedMemberIds` gained or lost access, so their feeds also get its places and visits.
+ */
+export async function publishGroup(
   transaction: Transaction,
   group: LockedGroup,
-  userId: string,
+  changedMemberIds: string[] = [],
 ): Promise<void> {
   const memberIds = group.members.map((member) => member.userId);
   const feedUpdate = new FeedUpdate();
 
   feedUpdate.addRecord(memberIds, { type: 'group', id: group.id });
-  feedUpdate.addRecordWithDescendants([userId], { type: 'group', id: group.id });
+  feedUpdate.addRecordWithDescendants(changedMemberIds, { type: 'group', id: group.id });
   await feedUpdate.writeEntries(transaction);
 }
 
@@ -57,7 +60,7 @@ export async function grantAccess(
   userId: string,
 ): Promise<void> {
   await addMemberships(transaction, [group.id], userId);
-  await publishAccessChange(transaction, group, userId);
+  await publishGroup(transaction, group, [userId]);
 }
 
 export async function revokeAccess(
@@ -66,5 +69,5 @@ export async function revokeAccess(
   userId: string,
 ): Promise<void> {
   await deleteMembership(transaction, group.id, userId);
-  await publishAccessChange(transaction, group, userId);
+  await publishGroup(transaction, group, [userId]);
 }

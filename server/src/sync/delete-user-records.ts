@@ -15,6 +15,8 @@ function selectAffectedGroupIds(user: SessionUser): SQL {
   return sql`
     SELECT group_id FROM membership WHERE user_id = ${user.id}
     UNION
+    SELECT group_id FROM invitation WHERE to_code = ${user.userCode} AND status = 'pending'
+    UNION
     SELECT group_id FROM place WHERE created_by = ${user.userCode}
     UNION
     SELECT group_id FROM place

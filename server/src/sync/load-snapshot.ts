@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database/database.js';
+import { loadGroupIdsWithInvitation } from '../sharing/invitation.queries.js';
 import { loadMemberIds } from '../sharing/membership.queries.js';
 import { buildUuidArray, matchAnyId } from './array-sql.js';
 import { groupTable, placeTable, visitTable } from './records.table.js';
@@ -37,8 +38,12 @@ export async function loadSnapshot(
   );
 
   const memberIds = await loadMemberIds(transaction, [...groups.keys()]);
+  const groupIdsWithInvitation = await loadGroupIdsWithInvitation(
+    transaction,
+    getIdsOfType(records, 'group'),
+  );
 
-  return { groups, places, visits, memberIds };
+  return { groups, places, visits, memberIds, groupIdsWithInvitation };
 }
 
 /** Locks the groups of `records` first, so that the snapshot stays current until the commit. */

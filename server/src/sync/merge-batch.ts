@@ -40,6 +40,7 @@ function mergeGroup({ user, snapshot }: MergeContext, pushed: PushedGroup): Reje
   // Deleting a group removes its other members, whose apps then keep private copies.
   if (!stored || pushed.deletedAt) {
     snapshot.memberIds.set(pushed.id, [user.id]);
+    snapshot.groupIdsWithInvitation.delete(pushed.id);
   }
 
   return null;

@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
+import type { SessionUser } from '../auth/session.guard.js';
 import { type Database, InjectDatabase, type Transaction } from '../database/database.js';
+import { expireInvitations } from '../sharing/expire-invitations.js';
 import { syncEntryTable } from './feed.table.js';
 import { loadSnapshot } from './load-snapshot.js';
 import { serializeReadableRecords } from './serialize-records.js';
@@ -12,8 +14,10 @@ import { PULL_PAGE_SIZE, type PullResponse } from './sync.schemas.js';
 export class PullService {
   constructor(@InjectDatabase() private readonly database: Database) {}
 
-  pullChanges(userId: string, since: Date | undefined): Promise<PullResponse> {
-    return this.database.transaction((transaction) => this.readPage(transaction, userId, since), {
+  async pullChanges(user: SessionUser, since: Date | undefined): Promise<PullResponse> {
+    await expireInvitations(this.database, user.userCode);
+
+    return this.database.transaction((transaction) => this.readPage(transaction, user.id, since), {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
     });

@@ -64,7 +64,9 @@ export const syncGroupSchema = storedRecordSchema
     intervalDays: z.int(),
     color: z.string(),
     ownerCode: z.string(),
-    shared: z.boolean().describe('True while the group has more than one member.'),
+    shared: z
+      .boolean()
+      .describe('True while the group has a second member or a pending invitation.'),
   })
   .meta({ id: 'SyncGroup' });
 

@@ -14,8 +14,9 @@ function serializeVersion(row: Pick<GroupRow, VersionField>): Pick<SyncGroup, Ve
 
 function serializeGroup(group: GroupRow, snapshot: Snapshot): SyncGroup {
   const memberCount = getReaderIds(snapshot, { type: 'group', id: group.id }).length;
+  const shared = memberCount > 1 || snapshot.groupIdsWithInvitation.has(group.id);
 
-  return { ...group, ...serializeVersion(group), shared: memberCount > 1 };
+  return { ...group, ...serializeVersion(group), shared };
 }
 
 function serializePlace(place: PlaceRow): SyncPlace {

@@ -8,6 +8,8 @@ export interface Snapshot {
   visits: Map<string, VisitRow>;
   /** User IDs by group ID. */
   memberIds: Map<string, string[]>;
+  /** Of the requested groups, those with a pending invitation. */
+  groupIdsWithInvitation: Set<string>;
 }
 
 /** The copy shares its rows with `snapshot`, so a replaced row is found by identity. */
@@ -17,6 +19,7 @@ export function copySnapshot(snapshot: Snapshot): Snapshot {
     places: new Map(snapshot.places),
     visits: new Map(snapshot.visits),
     memberIds: new Map(snapshot.memberIds),
+    groupIdsWithInvitation: new Set(snapshot.groupIdsWithInvitation),
   };
 }
 

@@ -36,7 +36,7 @@ export class SyncController {
     @CurrentUser() user: SessionUser,
     @Query({ schema: pullQuerySchema }) query: PullQuery,
   ): Promise<PullResponse> {
-    return this.pullService.pullChanges(user.id, query.since);
+    return this.pullService.pullChanges(user, query.since);
   }
 
   @Post()

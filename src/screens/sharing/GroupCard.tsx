@@ -1,7 +1,9 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { GroupMembers } from '../../api/generated';
 import { RowCard } from '../../components/Card';
 import { GroupSwatch } from '../../components/GroupSwatch';
 import { Icon } from '../../components/Icon';
@@ -23,17 +25,24 @@ interface GroupCardProps {
   onToggle: () => void;
 }
 
+function formatSummary(t: TFunction, group: Group, groupMembers?: GroupMembers | null): string {
+  if (!groupMembers) {
+    return group.shared ? t('common.shared') : t('sharing.groups.memberCount', { count: 1 });
+  }
+
+  const { members, invitations } = groupMembers;
+
+  return members.length === 1 && invitations.length > 0
+    ? t('sharing.groups.inviteeCount', { count: invitations.length })
+    : t('sharing.groups.memberCount', { count: members.length });
+}
+
 export function GroupCard({ group, userCode, isExpanded, onToggle }: GroupCardProps): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
   const membersQuery = useGroupMembers(group.id, isExpanded || group.shared);
-  const { data } = membersQuery;
   const isOwner = isGroupOwner(viewer, group);
-
-  const summary =
-    group.shared && !data
-      ? t('common.shared')
-      : t('sharing.groups.memberCount', { count: data?.members.length ?? 1 });
+  const summary = formatSummary(t, group, membersQuery.data);
 
   return (
     <RowCard>
@@ -56,11 +65,7 @@ export function GroupCard({ group, userCode, isExpanded, onToggle }: GroupCardPr
       )}
       {isExpanded && isOwner && viewer.hasPlanAccess && (
         <View style={styles.section}>
-          <InviteForm
-            group={group}
-            userCode={userCode}
-            isFirstShare={!group.shared && !data?.invitations.length}
-          />
+          <InviteForm group={group} userCode={userCode} isFirstShare={!group.shared} />
         </View>
       )}
       {isExpanded && !isOwner && <LeaveGroupRow group={group} userCode={userCode} />}

@@ -49,7 +49,9 @@ export function InviteForm({ group, userCode, isFirstShare }: InviteFormProps): 
         throw new GroupNotSyncedError(`Sync failed before an invitation to group ${group.id}`);
       }
 
-      await createInvitation({ client, body: { groupId: group.id, toCode } });
+      // The pull marks the group as shared, also when the response to the invitation is lost.
+      const body = { groupId: group.id, toCode };
+      await createInvitation({ client, body }).finally(() => void syncNow());
       reset();
       Keyboard.dismiss();
 

@@ -20,7 +20,7 @@ export function useGroupMembers(
   const isConnected = useIsConnected();
   const { canSync, syncNow } = useSync();
 
-  /** Without the plan no pull arrives, and a group whose last member left would stay read-only. */
+  /** Without the plan no pull arrives, and a group that is private again would stay read-only. */
   function updateSharedFlag(isShared: boolean): void {
     if (isShared === store.getState().groups.get(groupId)?.shared) {
       return;
@@ -40,7 +40,8 @@ export function useGroupMembers(
       return null;
     }
 
-    updateSharedFlag(response.data.members.length > 1);
+    const { members, invitations } = response.data;
+    updateSharedFlag(members.length > 1 || invitations.length > 0);
 
     return response.data;
   }

@@ -55,6 +55,7 @@ export const sharing = {
     title: 'Your groups',
     memberCount_one: 'Only you',
     memberCount_other: '{{count, number}} members',
+    inviteeCount: '{{count, number}} invited',
     note: 'People join only by accepting an invitation. No link ever opens a group.',
   },
   members: {
