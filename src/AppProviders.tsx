@@ -1,6 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
+import { DialogHost } from './components/DialogHost';
 import { ApiProvider } from './contexts/ApiContext';
 import { ClockProvider } from './contexts/ClockContext';
 import { LocationProvider } from './contexts/LocationContext';
@@ -11,7 +12,7 @@ import { useTheme } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { createPaperTheme } from './styles/libraryThemes';
 
-/** PaperProvider is innermost, so that the dialogs in its portal can use every context. */
+/** DialogHost is innermost, so that the dialogs in its portal can use every context. */
 export function AppProviders({ children }: PropsWithChildren): ReactNode {
   const theme = useTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
@@ -24,7 +25,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
             <SyncProvider>
               <LocationProvider>
                 <MapFocusProvider>
-                  <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+                  <PaperProvider theme={paperTheme}>
+                    <DialogHost>{children}</DialogHost>
+                  </PaperProvider>
                 </MapFocusProvider>
               </LocationProvider>
             </SyncProvider>

@@ -7,6 +7,7 @@ import { createStylesHook } from '../contexts/ThemeContext';
 import { radius, spacing } from '../styles/tokens';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { useRegisterDialog } from './DialogHost';
 import { Text } from './Text';
 
 interface DialogProps extends PropsWithChildren {
@@ -19,6 +20,8 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  useRegisterDialog();
 
   return (
     <Portal>

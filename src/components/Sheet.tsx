@@ -1,17 +1,23 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../contexts/ThemeContext';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsOverMap } from '../hooks/useIsOverMap';
 import { spacing } from '../styles/tokens';
-import { ConfirmDialog } from './Dialog';
+import { DialogHost } from './DialogHost';
+import { DiscardDialog } from './DiscardDialog';
 import { SHEET_HANDLE_HEIGHT, SheetBackground, SheetHandle, SheetHeader } from './SheetParts';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -28,7 +34,7 @@ interface SheetProps extends PropsWithChildren {
 }
 
 /**
- * The layout of every `transparentModal` route. It has its own portal host and toast outlet,
+ * The layout of every `transparentModal` route. It has its own dialog host and toast outlet,
  * because on iOS those of the root render beneath a modal route.
  */
 export function Sheet({
@@ -40,13 +46,14 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top;
   const isOverMap = useIsOverMap();
   const sheetRef = useRef<BottomSheet>(null);
+  const [phase, setPhase] = useState<'opening' | 'open' | 'closed'>('opening');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function closeSheet(): void {
@@ -64,26 +71,25 @@ export function Sheet({
     }
   }
 
-  function removeRoute(): void {
-    if (!navigation.isFocused()) {
-      return;
-    }
+  const removeRoute = useEffectEvent(onClose ?? navigation.goBack);
 
-    if (onClose) {
-      onClose();
-    } else {
-      navigation.goBack();
+  // A tap during the closing animation can open another route, which must be left first.
+  useEffect(() => {
+    if (phase === 'closed' && isFocused) {
+      removeRoute();
     }
-  }
+  }, [phase, isFocused]);
 
   useHardwareBack(!isConfirmingDiscard, requestClose);
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Portal.Host>
+      <DialogHost>
         <Pressable
           aria-hidden
           tabIndex={-1}
+          // The second tap of a double tap must not close the sheet that the first one opened.
+          disabled={phase === 'opening'}
           style={[StyleSheet.absoluteFill, !isOverMap && styles.scrim]}
           onPress={requestClose}
         />
@@ -100,7 +106,8 @@ export function Sheet({
           topInset={insets.top}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onClose={removeRoute}
+          onChange={(snapIndex) => snapIndex >= 0 && setPhase('open')}
+          onClose={() => setPhase('closed')}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
@@ -119,17 +126,9 @@ export function Sheet({
         </BottomSheet>
         <ToastOutlet edge="top" inset={insets.top} />
         {isConfirmingDiscard && (
-          <ConfirmDialog
-            title={t('common.discard.title')}
-            message={t('common.discard.message')}
-            confirmLabel={t('common.discard.confirm')}
-            cancelLabel={t('common.discard.cancel')}
-            isDestructive
-            onConfirm={closeSheet}
-            onDismiss={() => setIsConfirmingDiscard(false)}
-          />
+          <DiscardDialog onConfirm={closeSheet} onDismiss={() => setIsConfirmingDiscard(false)} />
         )}
-      </Portal.Host>
+      </DialogHost>
     </GestureHandlerRootView>
   );
 }
