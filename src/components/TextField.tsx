@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { fonts, MIN_TOUCH_TARGET, radius, spacing } from '../styles/tokens';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -19,6 +20,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   const styles = useStyles();
+
+  useAnnouncement(message ?? null);
 
   return message ? (
     <Text variant="secondary" color="error" role="alert" style={styles.error}>
