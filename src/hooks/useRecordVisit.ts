@@ -1,25 +1,25 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../contexts/ToastContext';
 import type { Place } from '../domain/records';
 import { deleteVisits, recordVisit } from '../store/actions/visitActions';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useRunAction } from './useRunAction';
-
-/** A visit re-ranks the list, so the second tap of a double tap would land on another place. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Returns a function that records a visit, by default for today, with a haptic and an Undo toast. */
 export function useRecordVisit(): (place: Place, date?: string) => void {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const runAction = useRunAction();
-  const lastRecordedAt = useRef(-Infinity);
+
+  // After a visit or its Undo, the second tap of a double tap would land on another place's button.
+  const doubleTapGuard = useDoubleTapGuard();
 
   return useCallback(
     (place, date) => {
-      if (performance.now() - lastRecordedAt.current < DOUBLE_TAP_INTERVAL_MS) {
+      if (doubleTapGuard.isLocked()) {
         return;
       }
 
@@ -32,7 +32,7 @@ export function useRecordVisit(): (place: Place, date?: string) => void {
           return;
         }
 
-        lastRecordedAt.current = performance.now();
+        doubleTapGuard.lock();
         void notificationAsync(NotificationFeedbackType.Success);
         showToast({
           message: t(result.isFirstVisit ? 'visits.firstVisit' : 'visits.recorded', {
@@ -41,11 +41,14 @@ export function useRecordVisit(): (place: Place, date?: string) => void {
           isCelebration: result.isFirstVisit,
           action: {
             label: t('common.undo'),
-            onPress: () => runAction(() => deleteVisits(store, place.id, [result.visitId])),
+            onPress: () => {
+              doubleTapGuard.lock();
+              runAction(() => deleteVisits(store, place.id, [result.visitId]));
+            },
           },
         });
       });
     },
-    [runAction, showToast, t],
+    [doubleTapGuard, runAction, showToast, t],
   );
 }

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/hooks/useDoubleTapGuard';
 import { buildEntry } from '../../support/builders';
 import { pressButton, queryPin } from '../../support/interactions';
+import { advanceTime } from '../../support/renderApp';
 import { getTopPick, renderList } from './renderList';
 
 const entries = [
@@ -22,6 +24,16 @@ it('shows the next place in order after "Another"', async () => {
   await pressButton('Another');
 
   expect(getTopPick()).toHaveTextContent(/Pick 2 of 2Noodle Yard11 days overdue/);
+});
+
+it('announces the next place to screen readers', async () => {
+  await renderList({ entries });
+
+  await pressButton('Another');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Pick 2 of 2: Noodle Yard',
+  );
 });
 
 it('returns to the first place after the last', async () => {
@@ -57,6 +69,17 @@ it('restores the never-visited pick on Undo', async () => {
   await pressButton('Undo');
 
   expect(getTopPick()).toHaveTextContent(/Never visited/);
+});
+
+it('does not record the row beneath the toast on a double tap on Undo', async () => {
+  const { user } = await renderList({ entries });
+  await pressButton('Visited today');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+
+  await user.press(screen.getByText('Undo'));
+  await user.press(screen.getByLabelText('Visited today: Noodle Yard'));
+
+  expect(queryPin('Noodle Yard')).toHaveStyle({ backgroundColor: '#158415' });
 });
 
 it('opens the pick in the maps app', async () => {

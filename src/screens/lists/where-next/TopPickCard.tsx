@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { DistanceFact, FactLine } from '../../../components/PlaceFacts';
 import { isGroupReadOnly } from '../../../domain/permissions';
 import type { Place } from '../../../domain/records';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDaysSaved } from '../../../hooks/useDaysSaved';
 import { useDistance } from '../../../hooks/useDistance';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
@@ -44,6 +45,8 @@ export function TopPickCard({ topPick, onVisitPress }: TopPickCardProps): ReactN
       ? [t('due.saved', { count: daysSaved })]
       : [formatDueDate(status), formatLastVisit(status)];
 
+  useAnnouncement(index > 0 ? `${overline}: ${place.name}` : null);
+
   return (
     <HeroCard style={styles.card}>
       <HeroSummary status={status} overline={overline} title={place.name}>
@@ -65,7 +68,6 @@ export function TopPickCard({ topPick, onVisitPress }: TopPickCardProps): ReactN
             onPress={() => onVisitPress(place)}
           />
         )}
-
         {candidateCount > 1 && (
           <Button
             label={t('lists.topPick.another')}
@@ -91,6 +93,5 @@ export function TopPickCard({ topPick, onVisitPress }: TopPickCardProps): ReactN
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
