@@ -60,14 +60,19 @@ test('Undo restores a visit that was deleted with a swipe', async ({ page }) => 
   await expect(page.getByText('12 visits')).toBeVisible();
 });
 
-test('"Where to go next" scrolls through 10,000 places with few rows mounted', async ({ page }) => {
-  const rows = page.getByRole('button', { name: /^Visited today: / });
-  await openScenario(page, 'large');
+test('a visit slides the rows to their new positions', async ({ page }) => {
+  await openScenario(page, 'demo');
   await openTab(page, 'Lists');
-  await rows.first().hover();
+  const animatedTexts = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    document.addEventListener('animationstart', ({ target }) => texts.push(target.textContent));
 
-  await page.mouse.wheel(0, 50_000);
+    return texts;
+  });
 
-  await expect(page.getByText(/^Due in \d+ days/).first()).toBeVisible();
-  expect(await rows.count()).toBeLessThan(40);
+  await pressButton(page, 'Visited today: Horno Sur');
+
+  await expect
+    .poll(() => animatedTexts.jsonValue())
+    .toContainEqual(expect.stringContaining('Casa Milanesa'));
 });

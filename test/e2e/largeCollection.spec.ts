@@ -3,6 +3,17 @@ import { openScenario, openTab, pressButton, selectOption } from './support/prev
 
 test.beforeEach(({ page }) => openScenario(page, 'large'));
 
+test('"Where to go next" scrolls through 10,000 places with few rows mounted', async ({ page }) => {
+  const rows = page.getByRole('button', { name: /^Visited today: / });
+  await openTab(page, 'Lists');
+  await rows.first().hover();
+
+  await page.mouse.wheel(0, 50_000);
+
+  await expect(page.getByText(/^Due in \d+ days/).first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(40);
+});
+
 test('"Nearby and due" scrolls at 10,000 places', async ({ page }) => {
   await openTab(page, 'Lists');
   await selectOption(page, 'Nearby and due');

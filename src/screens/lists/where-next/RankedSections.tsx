@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import type { PlaceStatus } from '../../../domain/placeStatus';
 import { groupByDueState } from '../../../domain/ranking';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { spacing } from '../../../styles/tokens';
+import { AnimatedList } from '../AnimatedList';
 import { useAnimatedVisit } from '../useAnimatedVisit';
 import { buildListItems, type ListItem, type SectionModes } from './listItems';
 import { NothingDueCard } from './NothingDueCard';
@@ -30,7 +31,7 @@ interface RankedSectionsProps {
 
 export function RankedSections({ statuses, isSearching }: RankedSectionsProps): ReactNode {
   const [modes, setModes] = useState(isSearching ? ALL_EXPANDED : {});
-  const { listRef, recordVisit } = useAnimatedVisit<ListItem>();
+  const { listRef, isAnimating, recordVisit } = useAnimatedVisit<ListItem>();
   const pullToRefresh = usePullToRefresh();
   const topPick = useTopPick(isSearching ? [] : statuses);
   const pickedStatus = topPick?.status;
@@ -75,14 +76,13 @@ export function RankedSections({ statuses, isSearching }: RankedSectionsProps): 
   }
 
   return (
-    <FlashList
+    <AnimatedList
       ref={listRef}
+      isAnimating={isAnimating}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      // Otherwise the list would scroll along with a visited row to its new position.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
