@@ -28,7 +28,10 @@ export function VisitedPanel({ status, daysSince }: VisitedPanelProps): ReactNod
   const usualGapDays = getUsualGapDays(visitDays);
   const stats: Stat[] = [
     { label: t('placeSheet.stats.target'), value: t('common.days', { count: group.intervalDays }) },
-    { label: t('placeSheet.stats.visits'), value: t('common.count', { count: visitDays.length }) },
+    {
+      label: t('placeSheet.stats.visits', { count: visitDays.length }),
+      value: t('common.count', { count: visitDays.length }),
+    },
   ];
 
   if (usualGapDays !== null) {

@@ -65,6 +65,16 @@ describe('Delete place', () => {
     expect(screen.getByText('Its 2 visits will be deleted too.')).toBeOnTheScreen();
   });
 
+  it('hides the sheet from screen readers while it asks', () => {
+    expect(screen.queryByRole('button', { name: 'Visited today' })).toBeNull();
+  });
+
+  it('returns the sheet to screen readers on Cancel', async () => {
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Visited today' })).toBeOnTheScreen();
+  });
+
   it('keeps the place on Cancel', async () => {
     await pressButton('Cancel');
 

@@ -76,6 +76,18 @@ it('records the picked local date', async () => {
   expect(screen.getByText('since your visit on Sat, 21 Feb 2026')).toBeOnTheScreen();
 });
 
+it('leaves the year out of a recent date in the previous year', async () => {
+  await renderSheet({ visitedDaysAgo: [19] });
+
+  expect(screen.getByText('since your visit on Mon, 21 Dec')).toBeOnTheScreen();
+});
+
+it('labels a single visit in the singular', async () => {
+  await renderSheet({ visitedDaysAgo: [3] });
+
+  expect(screen.getByText('Visit')).toBeOnTheScreen();
+});
+
 it('refuses a future date that the picker lets through', async () => {
   await renderSheet();
 

@@ -6,7 +6,7 @@ export const placeSheet = {
   target_other: 'Target: every {{count}} days',
   sinceVisit: 'since your visit on {{date}}',
   sinceSharedVisit: 'since the last visit on {{date}}',
-  stats: { target: 'Target', visits: 'Visits', usualGap: 'Usual gap' },
+  stats: { target: 'Target', visits_one: 'Visit', visits_other: 'Visits', usualGap: 'Usual gap' },
   directions: 'Directions',
   history: 'History',
   edit: 'Edit',
