@@ -69,7 +69,7 @@ export function mergePlace(
   const stored = database.places.get(place.id) ?? place;
   const fields = place.updatedAt > stored.updatedAt ? place : stored;
   const isMoved = place.groupUpdatedAt > stored.groupUpdatedAt;
-  const isDeletedOrRestored = (fields.deletedAt === null) !== (stored.deletedAt === null);
+  const changesTombstone = fields !== stored && Boolean(stored.deletedAt ?? place.deletedAt);
   const { groupId, groupUpdatedAt } = isMoved ? place : stored;
   const { createdAt, createdBy } = stored;
   const role = database.getRole(stored.groupId, userCode);
@@ -78,7 +78,7 @@ export function mergePlace(
     return 'invalid_record';
   } else if (!role || !database.getRole(groupId, userCode)) {
     return 'no_access';
-  } else if ((isMoved || isDeletedOrRestored) && role !== 'owner' && createdBy !== userCode) {
+  } else if ((isMoved || changesTombstone) && role !== 'owner' && createdBy !== userCode) {
     return 'author_only';
   }
 

@@ -3,7 +3,7 @@ import type { SessionUser } from '../auth/session.guard.js';
 import type { Batch } from './parse-batch.js';
 import type { PushedGroup, PushedPlace, PushedVisit, RecordType } from './record.schemas.js';
 import type { PlaceRow } from './records.table.js';
-import { canRead, type Snapshot } from './snapshot.js';
+import { canRead, isAuthorOrOwner, type Snapshot } from './snapshot.js';
 import type { RejectedRecord, RejectionCode } from './sync.schemas.js';
 
 export interface MergeContext {
@@ -12,14 +12,6 @@ export interface MergeContext {
   snapshot: Snapshot;
   /** Places that the user once read, and that were erased with their group owner's account. */
   erasedPlaceIds: Set<string>;
-}
-
-function isAuthorOrOwner(
-  { user, snapshot }: MergeContext,
-  createdBy: string,
-  groupId: string,
-): boolean {
-  return createdBy === user.userCode || snapshot.groups.get(groupId)?.ownerCode === user.userCode;
 }
 
 function mergeGroup({ user, snapshot }: MergeContext, pushed: PushedGroup): RejectionCode | null {
@@ -62,9 +54,9 @@ function mergeStoredPlace(
     return 'no_access';
   }
 
-  const isDeletedOrRestored = (fields.deletedAt === null) !== (stored.deletedAt === null);
-  const needsAuthor = isMoved || isDeletedOrRestored;
-  if (needsAuthor && !isAuthorOrOwner(context, stored.createdBy, stored.groupId)) {
+  const changesTombstone = isEdited && (stored.deletedAt !== null || pushed.deletedAt !== null);
+  const needsAuthor = isMoved || changesTombstone;
+  if (needsAuthor && !isAuthorOrOwner(snapshot, user.userCode, stored)) {
     return 'author_only';
   }
 
@@ -114,7 +106,7 @@ function mergeVisit(context: MergeContext, pushed: PushedVisit): RejectionCode |
   if (pushed.updatedAt <= stored.updatedAt) {
     return null;
   }
-  if (!isAuthorOrOwner(context, stored.createdBy, place.groupId)) {
+  if (!isAuthorOrOwner(snapshot, user.userCode, stored)) {
     return 'author_only';
   }
 

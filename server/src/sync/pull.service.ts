@@ -17,7 +17,7 @@ export class PullService {
   async pullChanges(user: SessionUser, since: Date | undefined): Promise<PullResponse> {
     await expireInvitations(this.database, user.userCode);
 
-    return this.database.transaction((transaction) => this.readPage(transaction, user.id, since), {
+    return this.database.transaction((transaction) => this.readPage(transaction, user, since), {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
     });
@@ -25,7 +25,7 @@ export class PullService {
 
   private async readPage(
     transaction: Transaction,
-    userId: string,
+    user: SessionUser,
     since: Date | undefined,
   ): Promise<PullResponse> {
     // When the planner underestimates a feed, it sorts all remaining entries for every page.
@@ -35,7 +35,7 @@ export class PullService {
       .select()
       .from(syncEntryTable)
       .where(
-        and(eq(syncEntryTable.userId, userId), since && gt(syncEntryTable.serverChangedAt, since)),
+        and(eq(syncEntryTable.userId, user.id), since && gt(syncEntryTable.serverChangedAt, since)),
       )
       .orderBy(syncEntryTable.serverChangedAt)
       .limit(PULL_PAGE_SIZE + 1);
@@ -46,8 +46,8 @@ export class PullService {
     const cursor = page.at(-1)?.serverChangedAt ?? since;
 
     return {
-      ...serializeReadableRecords(snapshot, userId, records),
-      revokedRecords: records.filter((record) => !canRead(snapshot, userId, record)),
+      ...serializeReadableRecords(snapshot, user, records),
+      revokedRecords: records.filter((record) => !canRead(snapshot, user.id, record)),
       cursor: cursor?.toISOString() ?? null,
       hasMore: entries.length > PULL_PAGE_SIZE,
     };

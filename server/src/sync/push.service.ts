@@ -35,7 +35,7 @@ export class PushService {
       await saveChanges(transaction, user.id, { before, after });
 
       return {
-        ...serializeReadableRecords(after, user.id, batch.references),
+        ...serializeReadableRecords(after, user, batch.references),
         rejectedRecords: [...batch.invalidRecords, ...rejectedRecords],
       };
     });

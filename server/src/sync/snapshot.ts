@@ -44,6 +44,18 @@ export function canRead(snapshot: Snapshot, userId: string, record: RecordRefere
   return getReaderIds(snapshot, record).includes(userId);
 }
 
+/** These two users may delete, restore or move a place or a visit. */
+export function isAuthorOrOwner(
+  snapshot: Snapshot,
+  userCode: string,
+  record: PlaceRow | VisitRow,
+): boolean {
+  const place = 'placeId' in record ? snapshot.places.get(record.placeId) : record;
+  const group = place && snapshot.groups.get(place.groupId);
+
+  return record.createdBy === userCode || group?.ownerCode === userCode;
+}
+
 export function getIdsOfType(records: RecordReference[], type: RecordReference['type']): string[] {
   return [...new Set(records.filter((record) => record.type === type).map(({ id }) => id))];
 }

@@ -24,8 +24,15 @@ function getRecords({ state }: SyncDevice): RecordBatch {
   };
 }
 
+/** Whether a deleted visit is redacted depends on who owned its group at the time of the pull. */
 function indexById(records: RecordBatch) {
-  return Object.fromEntries(listRecords(records).map((record) => [record.id, record]));
+  const visits = records.visits.map((visit) =>
+    isLive(visit) ? visit : { ...visit, date: '', createdAt: 0 },
+  );
+
+  return Object.fromEntries(
+    listRecords({ ...records, visits }).map((record) => [record.id, record]),
+  );
 }
 
 async function expectServerState({ device, user }: Actor) {
@@ -46,11 +53,13 @@ function expectNoLostVisit(simulation: Simulation, { device, user }: Actor) {
   expect(lostVisits).toEqual([]);
 }
 
-/** A place may be in a shared group only if a user put it there. */
+/** A place may be in a shared group only if a user put it there. A redacted one has no name. */
 function expectNoLeakedPlace(simulation: Simulation, { device }: Actor) {
-  const leakedPlaces = getRecords(device).places.filter(
-    (place) => device.state.groups.get(place.groupId)?.shared && !simulation.hasPlacement(place),
-  );
+  const leakedPlaces = getRecords(device)
+    .places.filter(({ name }) => name !== '')
+    .filter(
+      (place) => device.state.groups.get(place.groupId)?.shared && !simulation.hasPlacement(place),
+    );
 
   expect(leakedPlaces).toEqual([]);
 }
