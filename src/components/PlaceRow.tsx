@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { isGroupReadOnly } from '../domain/permissions';
 import type { PlaceStatus } from '../domain/placeStatus';
 import { useDistance } from '../hooks/useDistance';
+import { useOpenPlace } from '../hooks/useOpenPlace';
 import { useViewer } from '../hooks/useViewer';
 import { formatDueReason } from '../i18n/formatDue';
 import { spacing } from '../styles/tokens';
@@ -20,6 +20,8 @@ interface PlaceRowProps {
   status: PlaceStatus;
   /** What the list is ordered by, which the row makes prominent. */
   emphasis: 'dueReason' | 'distance';
+  /** For search results, where the note can be the reason for the match. */
+  showsNote?: boolean;
   isFirst: boolean;
   isLast: boolean;
   /** Must be stable, so that only changed rows render. `useRecordVisit` returns such a function. */
@@ -29,12 +31,13 @@ interface PlaceRowProps {
 export const PlaceRow = memo(function PlaceRow({
   status,
   emphasis,
+  showsNote = false,
   isFirst,
   isLast,
   onVisitPress,
 }: PlaceRowProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
   const { place, group, daysSince } = status;
   const distance = useDistance(place);
   const isReadOnly = isGroupReadOnly(useViewer(), group);
@@ -42,10 +45,7 @@ export const PlaceRow = memo(function PlaceRow({
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
-        <Touchable
-          style={styles.summary}
-          onPress={() => navigation.navigate('PlaceSheet', { placeId: place.id })}
-        >
+        <Touchable style={styles.summary} onPress={() => openPlace(place.id)}>
           <DueBadge status={status} />
           <View style={styles.texts}>
             <View style={styles.nameLine}>
@@ -67,6 +67,11 @@ export const PlaceRow = memo(function PlaceRow({
             <GroupFactLine group={group}>
               <HoursFact hoursJson={place.hoursJson} />
             </GroupFactLine>
+            {showsNote && place.note ? (
+              <Text variant="secondary" numberOfLines={2}>
+                {place.note}
+              </Text>
+            ) : null}
           </View>
         </Touchable>
         {!isReadOnly && (

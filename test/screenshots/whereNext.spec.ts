@@ -8,7 +8,7 @@ for (const [scenario, expectedText] of [
   ['never-visited', 'Top pick today'],
   ['nothing-due', 'All caught up'],
   ['long-names', 'Top pick today'],
-  ['large', 'Show 830 more'],
+  ['large', 'Show 831 more'],
 ]) {
   test(`where next: ${scenario}`, async ({ page }) => {
     await openScenario(page, scenario);

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildEntry, buildGroup } from '../../support/builders';
 import { pressButton, selectOption } from '../../support/interactions';
@@ -50,6 +51,35 @@ it('finds a place by its note', async () => {
   await searchPlaces('cardamom');
 
   expect(getRowNames()).toEqual(['Café Lune']);
+});
+
+it('shows the note of a search result', async () => {
+  await renderList(seed);
+
+  await searchPlaces('cardamom');
+
+  expect(screen.getByText('Cardamom bun')).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard when a search result is opened', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderList(seed);
+  await searchPlaces('cardamom');
+
+  await pressButton('Café Lune');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('shows every search result after a section is collapsed and expanded', async () => {
+  const entries = Array.from({ length: 5 }, (_, index) => buildEntry({ name: `Café ${index}` }));
+  await renderList({ ...seed, entries: [...seed.entries, ...entries] });
+  await searchPlaces('café');
+
+  await pressButton('Never visited, 5 places');
+  await pressButton('Never visited, 5 places');
+
+  expect(getRowNames()).toHaveLength(6);
 });
 
 it('offers to clear the filters when nothing matches', async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../contexts/ThemeContext';
 import type { PlaceStatus } from '../../../domain/placeStatus';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { radius, spacing } from '../../../styles/tokens';
 
 const BADGE_SIZE = 66;
@@ -21,13 +21,10 @@ interface HeroSummaryProps extends PropsWithChildren {
 /** The upper part of a hero card. A tap opens the place. */
 export function HeroSummary({ status, overline, title, children }: HeroSummaryProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
 
   return (
-    <Touchable
-      style={styles.summary}
-      onPress={() => navigation.navigate('PlaceSheet', { placeId: status.place.id })}
-    >
+    <Touchable style={styles.summary} onPress={() => openPlace(status.place.id)}>
       {status.daysSince === null ? (
         <DueBadge status={status} size={BADGE_SIZE} />
       ) : (

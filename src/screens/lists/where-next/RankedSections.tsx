@@ -4,13 +4,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LapsedPlanBanner } from '../../../components/LapsedPlanBanner';
 import { PlaceRow } from '../../../components/PlaceRow';
+import type { DueState } from '../../../domain/due';
 import type { PlaceStatus } from '../../../domain/placeStatus';
 import { groupByDueState } from '../../../domain/ranking';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { spacing } from '../../../styles/tokens';
 import { AnimatedList } from '../AnimatedList';
 import { useAnimatedVisit } from '../useAnimatedVisit';
-import { buildListItems, type ListItem, type SectionModes } from './listItems';
+import { buildListItems, type ListItem, type SectionMode, type SectionModes } from './listItems';
 import { NothingDueCard } from './NothingDueCard';
 import { SectionHeader, ShowMoreRow } from './SectionControls';
 import { StaleFixNotice } from './StaleFixNotice';
@@ -30,7 +31,8 @@ interface RankedSectionsProps {
 }
 
 export function RankedSections({ statuses, isSearching }: RankedSectionsProps): ReactNode {
-  const [modes, setModes] = useState(isSearching ? ALL_EXPANDED : {});
+  const initialModes = isSearching ? ALL_EXPANDED : {};
+  const [modes, setModes] = useState(initialModes);
   const { listRef, isAnimating, recordVisit } = useAnimatedVisit<ListItem>();
   const pullToRefresh = usePullToRefresh();
   const topPick = useTopPick(isSearching ? [] : statuses);
@@ -42,6 +44,10 @@ export function RankedSections({ statuses, isSearching }: RankedSectionsProps): 
     [statuses, pickedStatus, modes],
   );
 
+  function setMode(dueState: DueState, mode: SectionMode | undefined): void {
+    setModes({ ...modes, [dueState]: mode });
+  }
+
   function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
     switch (item.type) {
       case 'header':
@@ -51,7 +57,7 @@ export function RankedSections({ statuses, isSearching }: RankedSectionsProps): 
             placeCount={item.placeCount}
             isExpanded={item.isExpanded}
             onPress={() =>
-              setModes({ ...modes, [item.dueState]: item.isExpanded ? 'collapsed' : undefined })
+              setMode(item.dueState, item.isExpanded ? 'collapsed' : initialModes[item.dueState])
             }
           />
         );
@@ -59,7 +65,7 @@ export function RankedSections({ statuses, isSearching }: RankedSectionsProps): 
         return (
           <ShowMoreRow
             hiddenCount={item.hiddenCount}
-            onPress={() => setModes({ ...modes, [item.dueState]: 'expanded' })}
+            onPress={() => setMode(item.dueState, 'expanded')}
           />
         );
       case 'place':
@@ -67,6 +73,7 @@ export function RankedSections({ statuses, isSearching }: RankedSectionsProps): 
           <PlaceRow
             status={item.status}
             emphasis="dueReason"
+            showsNote={isSearching}
             isFirst={item.isFirst}
             isLast={item.isLast}
             onVisitPress={recordVisit}

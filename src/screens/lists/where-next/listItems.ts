@@ -3,7 +3,7 @@ import { DUE_STATES, type DueState } from '../../../domain/due';
 import type { PlaceStatus } from '../../../domain/placeStatus';
 
 /** A long section starts as a preview, so that it cannot bury the sections below it. */
-const PREVIEW_ROW_COUNT = { neverVisited: 3, due: 10, notYet: Infinity };
+const PREVIEW_ROW_COUNT = { neverVisited: 2, due: 10, notYet: Infinity };
 
 /** Hiding fewer rows saves no more space than the "Show more" row takes. */
 const MIN_HIDDEN_ROW_COUNT = 2;
