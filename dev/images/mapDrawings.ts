@@ -101,5 +101,4 @@ export const MAP_DRAWINGS: Record<MapImageName, Drawing> = {
   'search-dessert': drawSearchMarker('ice-cream'),
   'search-park': drawSearchMarker('leaf'),
   'search-culture': drawSearchMarker('color-palette'),
-  'search-other': drawSearchMarker('location'),
 };

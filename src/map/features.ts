@@ -5,7 +5,7 @@ import { clampDueRatio, type DueState } from '../domain/due';
 import type { Coordinates } from '../domain/geo';
 import type { PlaceStatus } from '../domain/placeStatus';
 import type { MapViewProps } from '../services/MapView';
-import { getSearchImageName, type MapImageName } from './pinImages';
+import { SEARCH_IMAGE_NAMES, type MapImageName } from './pinImages';
 
 /** Stands for Infinity, which JSON lacks. Every other ratio is clamped to 1. */
 export const NEVER_VISITED_RATIO = 2;
@@ -88,7 +88,7 @@ export function buildOverlayCollection(overlays: Overlays): PinCollection {
         kind: 'searchMarker',
         providerId: marker.providerId,
         label: formatPinLabel(marker.name),
-        image: getSearchImageName(marker.category),
+        image: SEARCH_IMAGE_NAMES[marker.category],
       }),
     ),
     selectedPlace && getPlaceFeature(selectedPlace),

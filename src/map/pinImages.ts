@@ -1,5 +1,5 @@
 /** Names and dimensions, in points, of the images in assets/map. `npm run generate:images` draws them. */
-import type { PlaceCategory } from '../api/generated';
+import type { MarkerCategory } from '../services/MapView';
 
 export const SEARCH_IMAGE_NAMES = {
   cafe: 'search-cafe',
@@ -10,8 +10,7 @@ export const SEARCH_IMAGE_NAMES = {
   dessert: 'search-dessert',
   park: 'search-park',
   culture: 'search-culture',
-  other: 'search-other',
-} as const satisfies Record<PlaceCategory | 'other', string>;
+} as const satisfies Record<MarkerCategory, string>;
 
 export const MAP_IMAGE_NAMES = [
   'pin-never-visited',
@@ -35,9 +34,3 @@ export const SELECTED_PIN_SCALE = 1.4;
 
 /** Includes the ring. */
 export const CLUSTER_RADIUS = 21;
-
-export function getSearchImageName(category: string): MapImageName {
-  const entry = Object.entries(SEARCH_IMAGE_NAMES).find(([key]) => key === category);
-
-  return entry?.[1] ?? SEARCH_IMAGE_NAMES.other;
-}

@@ -3,11 +3,14 @@ import type { ComponentType, Ref } from 'react';
 import type { Bounds, Camera, Coordinates } from '../domain/geo';
 import type { PlaceStatus } from '../domain/placeStatus';
 
+/** The categories that the map has an icon for. */
+export type MarkerCategory =
+  'cafe' | 'restaurant' | 'fast_food' | 'bar' | 'bakery' | 'dessert' | 'park' | 'culture';
+
 export interface SearchMarker extends Coordinates {
   providerId: string;
   name: string;
-  /** A category of the search API, such as `cafe`. It selects the marker's icon. */
-  category: string;
+  category: MarkerCategory;
 }
 
 export interface CameraTarget extends Coordinates {

@@ -17,5 +17,4 @@ export const MAP_IMAGE_SOURCES: Record<MapImageName, ImageRequireSource> = {
   'search-dessert': require('../../../assets/map/search-dessert.png'),
   'search-park': require('../../../assets/map/search-park.png'),
   'search-culture': require('../../../assets/map/search-culture.png'),
-  'search-other': require('../../../assets/map/search-other.png'),
 };
