@@ -1,6 +1,6 @@
 /** Parses `hoursJson`, such as `{"tue":["11:00","14:00","18:00","24:00"]}`. */
 
-export const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
