@@ -1,5 +1,6 @@
 import {
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
@@ -11,11 +12,13 @@ import { LOCATION_TIMEOUT_MS, phoneLocation } from './phoneLocation';
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 
 const readPosition = jest.mocked(getCurrentPositionAsync);
+const getPermission = jest.mocked(getForegroundPermissionsAsync);
 const requestPermission = jest.mocked(requestForegroundPermissionsAsync);
 
 function buildGrant(accuracies: { ios: string; android: string }) {
@@ -24,6 +27,7 @@ function buildGrant(accuracies: { ios: string; android: string }) {
 
 beforeEach(() => {
   jest.mocked(hasServicesEnabledAsync).mockResolvedValue(true);
+  getPermission.mockResolvedValue({ granted: false });
   requestPermission.mockResolvedValue(buildGrant({ ios: 'full', android: 'fine' }));
   readPosition.mockResolvedValue({ coords: { latitude: -34.9, longitude: -56.2 }, timestamp: 1 });
 });
@@ -40,6 +44,14 @@ describe('requestFix', () => {
     requestPermission.mockResolvedValue(buildGrant({ ios: 'reduced', android: 'coarse' }));
 
     expect(await phoneLocation.requestFix()).toMatchObject({ fix: { isApproximate: true } });
+  });
+
+  it('does not ask again once approximate location is granted', async () => {
+    getPermission.mockResolvedValue(buildGrant({ ios: 'reduced', android: 'coarse' }));
+
+    await phoneLocation.requestFix();
+
+    expect(requestPermission).not.toHaveBeenCalled();
   });
 
   it('reads no position when permission is denied', async () => {

@@ -1,9 +1,11 @@
 import {
   Accuracy,
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   type LocationObject,
+  type LocationPermissionResponse,
 } from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
@@ -31,13 +33,20 @@ async function readPosition(): Promise<LocationObject | null> {
   }
 }
 
+/** After a grant of approximate location, Android answers another request with an upgrade prompt. */
+async function ensurePermission(): Promise<LocationPermissionResponse> {
+  const permission = await getForegroundPermissionsAsync();
+
+  return permission.granted ? permission : requestForegroundPermissionsAsync();
+}
+
 async function readFix(): Promise<LocationResult> {
   // Checked first, because iOS also reports the permission as denied while services are off.
   if (!(await hasServicesEnabledAsync())) {
     return { outcome: 'servicesOff' };
   }
 
-  const permission = await requestForegroundPermissionsAsync();
+  const permission = await ensurePermission();
 
   if (!permission.granted) {
     return { outcome: 'denied' };
