@@ -8,7 +8,7 @@ it('offers 200 m to 10 km', () => {
 it('offers round values in miles', () => {
   const labels = listRadiusOptions(1609, 'mi').map((meters) => formatDistance(meters, 'mi'));
 
-  expect(labels).toEqual(['0.2 mi', '0.3 mi', '0.5 mi', '1 mi', '3 mi', '6 mi']);
+  expect(labels).toEqual(['0.2 mi', '0.3 mi', '0.6 mi', '1 mi', '3 mi', '6 mi']);
 });
 
 it('offers a radius that is no preset in place of the closest preset', () => {

@@ -1,11 +1,31 @@
-import { MAX_NEARBY_RADIUS_METERS, MIN_NEARBY_RADIUS_METERS, type DistanceUnit } from './settings';
+import {
+  DEFAULT_NEARBY_RADIUS_METERS,
+  MAX_NEARBY_RADIUS_METERS,
+  MIN_NEARBY_RADIUS_METERS,
+  type DistanceUnit,
+} from './settings';
 
 export const METERS_PER_MILE = 1609.344;
 
-/** In meters, each a round value of its unit. */
+function convertMilesToMeters(miles: number): number {
+  return Math.round(miles * METERS_PER_MILE);
+}
+
+/** In meters. Both units include the default, which is shown as 1 km or 0.6 mi. */
 const RADIUS_PRESETS: Record<DistanceUnit, readonly number[]> = {
-  km: [MIN_NEARBY_RADIUS_METERS, 500, 1000, 2000, 5000, MAX_NEARBY_RADIUS_METERS],
-  mi: [0.2, 0.3, 0.5, 1, 3, 6].map((miles) => Math.round(miles * METERS_PER_MILE)),
+  km: [
+    MIN_NEARBY_RADIUS_METERS,
+    500,
+    DEFAULT_NEARBY_RADIUS_METERS,
+    2000,
+    5000,
+    MAX_NEARBY_RADIUS_METERS,
+  ],
+  mi: [
+    ...[0.2, 0.3].map(convertMilesToMeters),
+    DEFAULT_NEARBY_RADIUS_METERS,
+    ...[1, 3, 6].map(convertMilesToMeters),
+  ],
 };
 
 export function findClosestRadiusPreset(radiusMeters: number, unit: DistanceUnit): number {
@@ -14,7 +34,7 @@ export function findClosestRadiusPreset(radiusMeters: number, unit: DistanceUnit
   );
 }
 
-/** Ascending. `radiusMeters` replaces its closest preset, since the default is no preset in miles. */
+/** Ascending. `radiusMeters` replaces its closest preset, so that one option is always selected. */
 export function listRadiusOptions(radiusMeters: number, unit: DistanceUnit): number[] {
   const closestPreset = findClosestRadiusPreset(radiusMeters, unit);
 

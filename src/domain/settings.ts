@@ -4,7 +4,7 @@ import { cameraSchema } from './geo';
 
 export const MIN_NEARBY_RADIUS_METERS = 200;
 export const MAX_NEARBY_RADIUS_METERS = 10_000;
-const DEFAULT_NEARBY_RADIUS_METERS = 1000;
+export const DEFAULT_NEARBY_RADIUS_METERS = 1000;
 
 /** Regions whose road signs give distances in miles. */
 const MILE_REGION_CODES = ['US', 'GB', 'LR', 'MM'];

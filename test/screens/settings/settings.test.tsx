@@ -46,12 +46,23 @@ it.each([
 });
 
 it('shows a round radius after a change to miles', async () => {
-  await renderApp();
+  await renderApp({ settings: { nearbyRadiusM: 5000 } });
   await openTab('Settings');
 
   await selectOption('mi');
 
-  expect(screen.getByText('0.5 mi')).toBeOnTheScreen();
+  expect(screen.getByText('3 mi')).toBeOnTheScreen();
+});
+
+it('still offers the default radius in miles after another is picked', async () => {
+  await renderApp({ settings: { unit: 'mi' } });
+  await openTab('Settings');
+  await pressButton(/^Nearby radius/);
+  await selectOption('3 mi');
+
+  await pressButton(/^Nearby radius/);
+
+  expect(await screen.findByRole('radio', { name: '0.6 mi' })).toBeOnTheScreen();
 });
 
 it('keeps the picked radius', async () => {
