@@ -17,7 +17,7 @@ export const privacy = {
       title: 'The map',
       recipient: 'To Mapbox, when the map loads or moves',
       detail:
-        'The area on screen, and a random ID that Mapbox uses to count users. Your pins are drawn on the phone, and Mapbox telemetry is off.',
+        'The area on screen. To count users, Mapbox also gets an ID, your phone’s model and system version, and whether you allow location. Your pins are drawn on the phone, and Mapbox telemetry is off.',
     },
     lookup: {
       title: 'Names and addresses',
@@ -50,7 +50,7 @@ export const privacy = {
       title: 'Signing in',
       recipient: 'To Apple or Google, then to Verdue',
       detail:
-        'Proof of who you are, which can include your name and email. Verdue keeps neither, only an account ID.',
+        'Proof of who you are, which can include your name and email. Verdue keeps neither. It keeps an account ID and, with Apple, a key that ends the sign-in when you delete your account.',
     },
     payment: {
       title: 'Paying',
