@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     paddingLeft: spacing.xs,
   },
-  facts: { flex: 1 },
+  facts: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -11,6 +11,7 @@ import type { LocationFix } from '../../../domain/locationFix';
 import { listNearbyDue } from '../../../domain/nearby';
 import { excludeClosedPlaces } from '../../../domain/placeFilter';
 import type { PlaceStatus } from '../../../domain/placeStatus';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useRankedPlaces } from '../../../hooks/useRankedPlaces';
 import { spacing } from '../../../styles/tokens';
 import { useAnimatedVisit } from '../useAnimatedVisit';
@@ -23,6 +24,7 @@ export function NearbyResults({ fix }: { fix: LocationFix }): ReactNode {
   const radiusMeters = useAppState((state) => state.settings.nearbyRadiusM);
   const { now } = useClock();
   const { listRef, recordVisit } = useAnimatedVisit<PlaceStatus>();
+  const pullToRefresh = usePullToRefresh();
   const [isOpenNowSelected, setIsOpenNowSelected] = useState(false);
 
   const nearbyStatuses = useMemo(
@@ -69,6 +71,7 @@ export function NearbyResults({ fix }: { fix: LocationFix }): ReactNode {
             />
           )
         }
+        {...pullToRefresh}
       />
     </>
   );
