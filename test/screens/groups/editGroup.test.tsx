@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildGroup } from '../../support/builders';
 import { openTab, pressButton, queryPin, selectOption } from '../../support/interactions';
+import { fillField } from '../../support/mapSteps';
 import { relaunchApp, renderApp } from '../../support/renderApp';
-import { openGroup, openGroups, queryGroupCard, replaceText } from './groupSteps';
+import { openGroup, openGroups, queryGroupCard } from './groupSteps';
 
 async function openNewGroupForm() {
   await openGroups();
@@ -27,7 +28,7 @@ describe('a new group', () => {
     const { services } = await renderApp();
     await openNewGroupForm();
 
-    await replaceText('Group name', 'Date night');
+    await fillField('Group name', 'Date night');
     await selectOption('1 month');
     await pressButton('Create group');
     await relaunchApp(services);
@@ -48,7 +49,7 @@ describe('a new group', () => {
   it('is created once by a double tap', async () => {
     await renderApp();
     await openNewGroupForm();
-    await replaceText('Group name', 'Coffee');
+    await fillField('Group name', 'Coffee');
     const button = screen.getByRole('button', { name: 'Create group' });
 
     await act(async () => {
@@ -62,10 +63,10 @@ describe('a new group', () => {
   it('is selected in the Add place sheet that opened it', async () => {
     const { user } = await renderApp();
     await user.press(await screen.findByLabelText('Map surface'));
-    await replaceText('Name', 'Horno Sur');
+    await fillField('Name', 'Horno Sur');
 
     await pressButton('New group');
-    await replaceText('Group name', 'Bakeries');
+    await fillField('Group name', 'Bakeries');
     await pressButton('Create group');
 
     expect(await screen.findByRole('radio', { name: 'Bakeries', checked: true })).toBeOnTheScreen();
@@ -78,7 +79,7 @@ describe('an existing group', () => {
     await renderApp({ groups: [buildGroup()] });
     await openGroup('Lunch');
 
-    await replaceText('Group name', 'Brunch');
+    await fillField('Group name', 'Brunch');
     await pressButton('Save');
 
     expect(queryGroupCard('Brunch')).toBeOnTheScreen();
@@ -108,7 +109,7 @@ describe('an existing group', () => {
     await renderApp({ entries: [buildEntry({ visitedDaysAgo: [5] })] });
     await openGroup('Lunch');
 
-    await replaceText('Target interval in days', '5');
+    await fillField('Target interval in days', '5');
     await pressButton('Save');
     await pressButton('Back');
     await openTab('Map');
@@ -126,7 +127,7 @@ describe('an existing group', () => {
     await renderApp({ groups: [buildGroup()] });
     await openGroup('Lunch');
 
-    await replaceText(label, text);
+    await fillField(label, text);
     await pressButton('Save');
 
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
@@ -136,7 +137,7 @@ describe('an existing group', () => {
     await renderApp({ groups: [buildGroup()] });
     await openGroup('Lunch');
 
-    await replaceText('Group name', 'Brunch');
+    await fillField('Group name', 'Brunch');
     await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();

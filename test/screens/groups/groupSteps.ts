@@ -19,7 +19,3 @@ export async function openGroup(groupName: string) {
   await openGroups();
   await userEvent.press(queryGroupCard(groupName));
 }
-
-export async function replaceText(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}

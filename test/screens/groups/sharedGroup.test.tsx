@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEntry, buildGroup } from '../../support/builders';
+import { ApiUser } from '../../../dev/ApiUser';
+import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { POLL_INTERVAL_MS } from '../../../src/sync/startSyncSchedule';
+import { buildEntry, buildGroup, TEST_GROUP_ID } from '../../support/builders';
 import { buildViewerSeed, OTHER_USER_CODE, VIEWER_CODE } from '../../support/buildViewerSeed';
 import { pressButton, selectOption } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { openGroup, openGroups, queryGroupCard, replaceText } from './groupSteps';
+import { fillField } from '../../support/mapSteps';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { renderSignedInApp } from '../../support/renderSignedInApp';
+import { openGroup, openGroups, queryGroupCard } from './groupSteps';
 
 function renderSharedLunch({ ownerCode = VIEWER_CODE, plan = 'active' } = {}) {
   return renderApp({
@@ -58,7 +63,7 @@ it('saves an edit before it opens Sharing', async () => {
   await renderSharedLunch();
   await openGroup('Coffee');
 
-  await replaceText('Group name', 'Espresso');
+  await fillField('Group name', 'Espresso');
   await pressButton('Save and share');
   await pressButton('Back');
 
@@ -91,4 +96,19 @@ it('says what members will see before places move into a shared group', async ()
   await selectOption('Lunch, shared');
 
   expect(screen.getByText(/members will see .* notes and visits/)).toBeOnTheScreen();
+});
+
+it('says that an open group is gone once the member is removed from it', async () => {
+  const api = new FakeApi();
+  const owner = await ApiUser.signIn(api.createConnection(), 'user-b');
+  const member = await ApiUser.signIn(api.createConnection(), 'user-a');
+  await owner.pushRecords({ groups: [buildGroup()] });
+  await owner.addMember(TEST_GROUP_ID, member);
+  await renderSignedInApp({ api, plan: 'active' });
+  await openGroup('Lunch');
+
+  await owner.removeMember(TEST_GROUP_ID, member.userCode);
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(screen.getByRole('heading', { name: 'This group is gone' })).toBeOnTheScreen();
 });
