@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { PillButton } from '../../components/PillButton';
 import { Text } from '../../components/Text';
-import { useLocationFix } from '../../contexts/LocationContext';
 import { useToast } from '../../contexts/ToastContext';
+import type { LocationFix } from '../../domain/locationFix';
+import { useLocateUser } from '../../hooks/useLocateUser';
 import { spacing } from '../../styles/tokens';
 import type { PlaceFormValues } from './usePlaceForm';
 import type { ListingLookup } from './usePlaceListing';
@@ -21,16 +22,10 @@ interface AddressFieldProps extends PropsWithChildren {
 export function AddressField({ form, lookup, children }: AddressFieldProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { status, requestFix } = useLocationFix();
+  const { isLocating, locateUser } = useLocateUser(movePinToFix);
   const address = lookup.listing?.address;
 
-  async function moveToUserPosition(): Promise<void> {
-    const fix = await requestFix();
-
-    if (!fix) {
-      return;
-    }
-
+  function movePinToFix(fix: LocationFix): void {
     form.setValue('lat', fix.lat);
     form.setValue('lng', fix.lng);
 
@@ -56,8 +51,8 @@ export function AddressField({ form, lookup, children }: AddressFieldProps): Rea
         <PillButton
           label={t('placeForm.useMyLocation')}
           icon="navigate-outline"
-          isLoading={status === 'locating'}
-          onPress={() => void moveToUserPosition()}
+          isLoading={isLocating}
+          onPress={locateUser}
         />
         {children}
       </View>

@@ -31,6 +31,7 @@ export function AlreadySavedNotice({
       <Banner
         tone="tonal"
         icon="bookmark"
+        isAnnounced
         title={t('placeForm.alreadySaved.title')}
         message={t('placeForm.alreadySaved.message', { name: place.name, group: group.name })}
         action={{

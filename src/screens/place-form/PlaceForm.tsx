@@ -48,6 +48,10 @@ export function PlaceForm({ initialDraft, edited, createdGroupId }: PlaceFormPro
     navigation.popTo('Tabs', { screen: 'Map', params: { pinAdjustment }, merge: true });
   }
 
+  function openPlaceSheet({ place }: PlaceStatus): void {
+    navigation.replace('PlaceSheet', { placeId: place.id });
+  }
+
   const adjustPinButton = (
     <PillButton
       label={t('placeForm.adjustPin')}
@@ -66,12 +70,13 @@ export function PlaceForm({ initialDraft, edited, createdGroupId }: PlaceFormPro
         hasSpaceBelowPin && <View style={[styles.belowPin, { top: pinY }]}>{adjustPinButton}</View>
       }
       onHeightChange={setSheetHeight}
+      onClose={edited ? () => openPlaceSheet(edited) : undefined}
     >
       {savedMatch && (
         <AlreadySavedNotice
           status={savedMatch}
           hasTypedNote={draft.note !== ''}
-          onOpen={() => navigation.replace('PlaceSheet', { placeId: savedMatch.place.id })}
+          onOpen={() => openPlaceSheet(savedMatch)}
         />
       )}
       <NameField form={form} isLookingUp={lookup.isPending} />

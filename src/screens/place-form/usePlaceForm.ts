@@ -55,7 +55,9 @@ export function usePlaceForm(initialDraft: PlaceDraft, edited: PlaceStatus | und
   const lookup = usePlaceListing(draft);
 
   const suggestName = useEffectEvent((suggestedName: string) => {
-    if (!form.getValues('isNameTyped')) {
+    const isNameFromSearch = form.getValues('name') === origin?.name;
+
+    if (!form.getValues('isNameTyped') && !isNameFromSearch) {
       form.setValue('name', suggestedName, { shouldValidate: suggestedName !== '' });
     }
   });

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { lookUpPlace } from '../../api/generated';
 import { toPlaceListing } from '../../api/toPlaceListing';
-import { useApiClient } from '../../contexts/ApiContext';
+import { useApiClient, useIsConnected } from '../../contexts/ApiContext';
 import { useToast } from '../../contexts/ToastContext';
 import { getOriginListing, type PlaceDraft, type PlaceListing } from '../../domain/placeDraft';
 
@@ -19,10 +19,11 @@ export function usePlaceListing(draft: PlaceDraft): ListingLookup {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const client = useApiClient();
+  const isConnected = useIsConnected();
   const originListing = getOriginListing(draft);
   const position = { lat: draft.lat, lng: draft.lng };
 
-  const { data, isFetching, isError } = useQuery({
+  const { data, isFetching, isError, refetch } = useQuery({
     queryKey: ['placeListing', position],
     queryFn: async ({ signal }) => {
       const response = await lookUpPlace({ client, signal, query: position });
@@ -38,6 +39,18 @@ export function usePlaceListing(draft: PlaceDraft): ListingLookup {
       showToast({ message: t('placeForm.lookupFailed') });
     }
   }, [isError, showToast, t]);
+
+  const retryFailedLookup = useEffectEvent(() => {
+    if (isError) {
+      void refetch();
+    }
+  });
+
+  useEffect(() => {
+    if (isConnected) {
+      retryFailedLookup();
+    }
+  }, [isConnected]);
 
   return { listing: originListing ?? data ?? null, isPending: isFetching };
 }

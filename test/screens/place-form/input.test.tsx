@@ -105,4 +105,11 @@ describe('editing', () => {
 
     expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
   });
+
+  it('returns to the sheet when it is closed without saving', async () => {
+    // Jest has no layout engine, so the closing animation never emits this event itself.
+    fireEvent(screen.getByRole('button', { name: 'Save' }), 'close');
+
+    expect(await screen.findByRole('heading', { name: 'Café Lune' })).toBeOnTheScreen();
+  });
 });

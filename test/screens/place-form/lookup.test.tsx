@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { PLACE_RECORDS } from '../../../dev/fake-api/placeRecords';
 import { buildEntry } from '../../support/builders';
@@ -76,6 +77,17 @@ describe('the lookup', () => {
     expect(await screen.findByText(/^No name found here/)).toBeOnTheScreen();
   });
 
+  it('is repeated once the connection returns', async () => {
+    const { setOnline } = await renderMap();
+    await setOnline(false);
+    await tapMapAt(granoFino);
+    await screen.findByText('Could not look up this spot');
+
+    await setOnline(true);
+
+    expect(await screen.findByDisplayValue('Grano Fino')).toBeOnTheScreen();
+  });
+
   it('shows a toast and leaves the name empty when it fails', async () => {
     const { api } = await renderMap();
     api.failRoute('get', /reverse/, 500, 'internal_error');
@@ -106,6 +118,15 @@ describe('a place that is already saved', () => {
     await fillField('Name', 'OUR CORNER');
 
     expect(screen.getByText('Already saved')).toBeOnTheScreen();
+  });
+
+  it('is announced to a screen reader', async () => {
+    await tapMapAt(granoFino);
+    await screen.findByText('Already saved');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Already saved'),
+    );
   });
 
   it('can be opened', async () => {

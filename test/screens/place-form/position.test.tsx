@@ -53,6 +53,18 @@ describe('adjusting a new pin', () => {
     expect(await screen.findByDisplayValue('Taller de Pasta')).toBeOnTheScreen();
   });
 
+  it('keeps the name of a search result', async () => {
+    await renderMap();
+    await pressButton('Search this area');
+    await selectOption('Café');
+    await pressButton(/Grano Fino/);
+
+    await movePin(tallerDePasta);
+
+    expect(await screen.findByText('Juan Paullier 1184')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Grano Fino');
+  });
+
   it('keeps the position on Cancel', async () => {
     const { services } = await renderMap();
     await tapMap();
