@@ -103,3 +103,22 @@ test('moves the pin by dragging the map, and keeps the typed name', async ({ pag
   await expect(getNameField(page)).toHaveValue('Lo de Marta');
   await expect(page.getByText('1449 Pedro Campbell')).toBeHidden();
 });
+
+test('expands the results without a drag', async ({ page }) => {
+  await searchCategory(page, 'Restaurant');
+
+  await pressButton(page, 'Show the whole list');
+
+  await expect(page.getByRole('button', { name: 'Show the map' })).toBeVisible();
+});
+
+test('shows a toast above the expanded results', async ({ page }) => {
+  await searchCategory(page, 'Restaurant');
+  await pressButton(page, 'Show the whole list');
+
+  await pressButton(page, new RegExp(`^${LISTED_PLACE.name}`));
+  await pressButton(page, 'Save');
+
+  // A trial click fails when another element covers its target.
+  await page.getByText(`Added ${LISTED_PLACE.name}`).click({ trial: true });
+});

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Bounds, Camera } from '../../src/domain/geo';
@@ -25,15 +25,19 @@ export function FakeMapView({ ref, ...props }: MapViewProps) {
   const [camera, setCamera] = useState(props.initialCamera);
   const center = { lat: camera.lat, lng: camera.lng };
 
+  // As on the real map, a handle that is held across renders reports the current camera.
+  const cameraRef = useRef(camera);
+
   function panTo(nextCamera: Camera) {
+    cameraRef.current = nextCamera;
     setCamera(nextCamera);
     props.onCameraChange(nextCamera);
   }
 
   useImperativeHandle(ref, () => ({
-    moveCamera: ({ lat, lng, zoom = camera.zoom }) => panTo({ lat, lng, zoom }),
-    getCamera: async () => camera,
-    getVisibleBounds: async () => getFakeBounds(camera),
+    moveCamera: ({ lat, lng, zoom = cameraRef.current.zoom }) => panTo({ lat, lng, zoom }),
+    getCamera: async () => cameraRef.current,
+    getVisibleBounds: async () => getFakeBounds(cameraRef.current),
   }));
 
   function pressPinsAt({ lat, lng }) {
@@ -61,10 +65,11 @@ export function FakeMapView({ ref, ...props }: MapViewProps) {
           onPress={() => pressPinsAt(place)}
         />
       ))}
-      {props.searchMarkers.map(({ providerId, name }) => (
+      {props.searchMarkers.map(({ providerId, name, category }) => (
         <Pressable
           key={providerId}
           aria-label={`Marker: ${name}`}
+          category={category}
           onPress={() => props.onSearchMarkerPress(providerId)}
         />
       ))}

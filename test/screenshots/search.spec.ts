@@ -20,6 +20,14 @@ test('search: idle', async ({ page }) => {
   await captureMapState(page, 'search-idle', 'Find somewhere new');
 });
 
+test('search: zoomed out', async ({ page }) => {
+  await setMapCamera(page, { ...DEMO_CAMERA, zoom: 3 });
+
+  await openSearch(page);
+
+  await captureMapState(page, 'search-zoomed-out', 'Start with your town');
+});
+
 test('search: loading', async ({ page }) => {
   await page.route(SEARCH_URL, () => undefined);
 

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { CardPrompt } from './CardPrompt';
 import { Legend } from './Legend';
-
-/** On a narrower phone the two buttons fit side by side only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 360;
 
 export function FirstRunCard({ onFindPress }: { onFindPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasIcons = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrowScreen();
 
   return (
     <CardPrompt title={t('map.firstRun.title')} message={t('map.firstRun.message')}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { useLocationFix } from '../../contexts/LocationContext';
 import type { Coordinates } from '../../domain/geo';
+import { useLocateUser } from '../../hooks/useLocateUser';
 
 export const MAP_BUTTON_SIZE = 48;
 
@@ -13,15 +14,8 @@ export function LocateButton({
   onLocated: (position: Coordinates) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { fix, isStale, status, requestFix } = useLocationFix();
-
-  async function locateUser(): Promise<void> {
-    const newFix = await requestFix();
-
-    if (newFix) {
-      onLocated(newFix);
-    }
-  }
+  const { fix, isStale } = useLocationFix();
+  const { isLocating, locateUser } = useLocateUser(onLocated);
 
   return (
     <IconButton
@@ -30,9 +24,9 @@ export function LocateButton({
       tone="surface"
       size={MAP_BUTTON_SIZE}
       isFloating
-      isLoading={status === 'locating'}
-      disabled={status === 'locating'}
-      onPress={() => void locateUser()}
+      isLoading={isLocating}
+      disabled={isLocating}
+      onPress={locateUser}
     />
   );
 }

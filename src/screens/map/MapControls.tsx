@@ -23,15 +23,22 @@ export function MapLayer({
   );
 }
 
+export function MapHeader({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>{children}</View>;
+}
+
 interface MapControlsProps {
   header?: ReactNode;
   /** Round buttons, stacked above the card. */
-  buttons?: ReactNode;
-  card?: ReactNode;
+  buttons: ReactNode;
+  card: ReactNode;
   /** The space beneath the card that must stay clear. */
   cardInset?: number;
   /** Reports the distance from the top of the card to the bottom of the window. */
-  onBottomInsetChange?: (bottomInset: number) => void;
+  onBottomInsetChange: (bottomInset: number) => void;
 }
 
 /** Lays controls out over the map. Touches between them reach the map. */
@@ -43,7 +50,6 @@ export function MapControls({
   onBottomInsetChange,
 }: MapControlsProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
 
   return (
@@ -51,22 +57,20 @@ export function MapControls({
       <View
         style={styles.area}
         onLayout={({ nativeEvent }) =>
-          onBottomInsetChange?.(frame.height - nativeEvent.layout.height)
+          onBottomInsetChange(frame.height - nativeEvent.layout.height)
         }
       >
-        <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>{header}</View>
+        <MapHeader>{header}</MapHeader>
         <View style={styles.area}>
           <View style={styles.buttons}>{buttons}</View>
           <ToastOutlet edge="top" inset={0} />
         </View>
       </View>
-      {card && (
-        <View style={[styles.card, { marginBottom: Math.max(cardInset, spacing.md) }]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.cardContent}>
-            {card}
-          </ScrollView>
-        </View>
-      )}
+      <View style={[styles.card, { marginBottom: Math.max(cardInset, spacing.md) }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.cardContent}>
+          {card}
+        </ScrollView>
+      </View>
     </>
   );
 }

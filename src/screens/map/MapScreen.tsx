@@ -115,6 +115,7 @@ export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
             onResultPress={sheets.openResult}
             onPlacePress={(placeId) => sheets.openPlaces([placeId])}
             onAddByName={sheets.addPlaceAtCenter}
+            onLocated={showPosition}
             onClose={() => navigation.setParams({ searchText: undefined })}
           />
         )}

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useLocationFix } from '../../contexts/LocationContext';
 import { useMapFocus } from '../../contexts/MapFocusContext';
+import { hasMoved } from '../../domain/placeDraft';
 import type { PlaceStatus } from '../../domain/placeStatus';
 import { usePlaceStatus, useRankedPlaces } from '../../hooks/useRankedPlaces';
 import type { MapViewProps } from '../../services/MapView';
@@ -12,12 +13,13 @@ type MapPins = Pick<
   'places' | 'searchMarkers' | 'selectedPlace' | 'draftPin' | 'userPosition'
 >;
 
-/** Search results replace `filteredPlaces`. A result that is saved keeps its own pin. */
+/** Search results replace `filteredPlaces`. A result with a saved or draft pin has no marker. */
 export function useMapPins(filteredPlaces: PlaceStatus[], results: SearchResult[]): MapPins {
   const rankedPlaces = useRankedPlaces();
   const focus = useMapFocus();
   const selectedPlace = usePlaceStatus(focus?.placeId ?? null) ?? null;
   const { fix, isStale } = useLocationFix();
+  const draftPin = focus?.placeId === null ? focus : null;
 
   const places = useMemo(() => {
     const savedIds = new Set(results.map(({ savedPlaceId }) => savedPlaceId));
@@ -28,19 +30,16 @@ export function useMapPins(filteredPlaces: PlaceStatus[], results: SearchResult[
   }, [filteredPlaces, rankedPlaces, results]);
 
   const searchMarkers = useMemo(
-    () => results.filter(({ savedPlaceId }) => !savedPlaceId),
-    [results],
+    () =>
+      results
+        .filter(({ savedPlaceId }) => !savedPlaceId)
+        .filter((result) => !draftPin || hasMoved(draftPin, result)),
+    [results, draftPin],
   );
   const userPosition = useMemo(
     () => fix && { lat: fix.lat, lng: fix.lng, isStale },
     [fix, isStale],
   );
 
-  return {
-    places,
-    searchMarkers,
-    selectedPlace,
-    draftPin: focus?.placeId === null ? focus : null,
-    userPosition,
-  };
+  return { places, searchMarkers, selectedPlace, draftPin, userPosition };
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '../../../src/api/timeoutAdapter';
 import { pressButton, selectOption } from '../../support/interactions';
@@ -31,6 +32,14 @@ it.each([
   await selectOption('Café');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('announces a lost connection to a screen reader', async () => {
+  await app.setOnline(false);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Search needs a connection',
+  );
 });
 
 it('repeats a failed search on "Try again"', async () => {

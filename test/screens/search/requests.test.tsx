@@ -6,6 +6,7 @@ import { SEARCH_DEBOUNCE_MS } from '../../../src/screens/map/search/SearchField'
 import { pressButton, selectOption } from '../../support/interactions';
 import {
   fillField,
+  getCamera,
   listPinNames,
   panMap,
   pressAndroidBack,
@@ -62,6 +63,16 @@ it('keeps the newer results when an older response arrives later', async () => {
   await advanceTime(6000);
 
   expect(listPinNames('Marker')).toEqual(['Taller de Pasta']);
+});
+
+it('does not undo a pan that was made before the response arrived', async () => {
+  await openSearch({ responseDelays: [5000] });
+  await selectOption('Café');
+  await panMap(PLACE_RECORDS.cafeDelPuerto);
+
+  await advanceTime(6000);
+
+  expect(getCamera().lng).toBe(PLACE_RECORDS.cafeDelPuerto.lng);
 });
 
 describe('with results', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { PLACE_RECORDS } from '../../../dev/fake-api/placeRecords';
 import { FakeLocation } from '../../fakes/FakeLocation';
@@ -51,6 +52,26 @@ it.each([
   expect(screen.getByRole('button', { name })).toHaveTextContent(expectedHours);
 });
 
+it('announces the result count to a screen reader', async () => {
+  await renderMap();
+
+  await searchCafes();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('2 cafés in this area');
+});
+
+it('gives the marker of a name search the category of its place', async () => {
+  await renderMap();
+  await pressButton('Search this area');
+
+  await fillField('Search by name', 'pasta');
+
+  expect(await screen.findByLabelText('Marker: Taller de Pasta')).toHaveProp(
+    'category',
+    'restaurant',
+  );
+});
+
 it('credits OpenStreetMap', async () => {
   await renderMap();
 
@@ -75,6 +96,15 @@ it('saves a tapped marker with its address and hours, without a lookup', async (
     },
   ]);
   expect(api.requestLog).toHaveLength(1);
+});
+
+it('replaces the marker of a tapped result with the draft pin', async () => {
+  await renderMap();
+  await searchCafes();
+
+  await pressButton(/Grano Fino/);
+
+  expect(listPinNames('Marker')).toEqual(['Dos Tazas']);
 });
 
 it('returns to the results after a save, with a pin in place of the marker', async () => {

@@ -3,6 +3,8 @@ export const search = {
   close: 'Close search',
   clear: 'Clear the name',
   again: 'Search here again',
+  showList: 'Show the whole list',
+  showMap: 'Show the map',
   categories: {
     cafe: 'Café',
     restaurant: 'Restaurant',
@@ -40,15 +42,20 @@ export const search = {
   saved: 'Saved',
   yourPlaces: 'Your places',
   noOtherPlaces: 'No other place of that name in this area.',
+  locate: 'Use my location',
   addByHand: 'Add it yourself',
   messages: {
     idle: {
       title: 'Find somewhere new',
       message: 'Type a name or pick a category to search the area on the map.',
     },
+    zoomedOut: {
+      title: 'Start with your town',
+      message: 'Zoom in on the map, or use your location.',
+    },
     empty: {
       title: 'Nothing found in this area',
-      message: 'Move the map, or try another name.',
+      message: 'Move the map, or try another search.',
     },
     unavailable: {
       title: 'Search needs a connection',

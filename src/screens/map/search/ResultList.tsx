@@ -9,6 +9,8 @@ import { PillButton } from '../../../components/PillButton';
 import { Text } from '../../../components/Text';
 import { useLocationFix } from '../../../contexts/LocationContext';
 import { getDistanceMeters, type Coordinates } from '../../../domain/geo';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { MIN_TOUCH_TARGET } from '../../../styles/tokens';
 import { ResultRow } from './ResultRow';
 import { MAX_RESULT_COUNT } from './searchMap';
 import type { SearchResult } from './usePlaceSearch';
@@ -50,12 +52,15 @@ export function ResultList({
   const sortedResults = [...results].sort(
     (first, second) => getDistanceMeters(origin, first) - getDistanceMeters(origin, second),
   );
+  const title = t(`search.resultCount.${category ?? 'any'}`, { count: results.length });
+
+  useAnnouncement(title);
 
   return (
     <>
       <View style={styles.header}>
-        <Text variant="section" role="heading" aria-live="polite">
-          {t(`search.resultCount.${category ?? 'any'}`, { count: results.length })}
+        <Text variant="section" role="heading">
+          {title}
         </Text>
         {results.length >= MAX_RESULT_COUNT && (
           <Text variant="secondary" color="textMuted">
@@ -76,5 +81,6 @@ export function ResultList({
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-start' },
+  // The panel draws its expand button in the right corner.
+  header: { alignItems: 'flex-start', minHeight: MIN_TOUCH_TARGET, paddingRight: MIN_TOUCH_TARGET },
 });

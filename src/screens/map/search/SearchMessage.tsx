@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconIllustration } from '../../../components/IconIllustration';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../styles/tokens';
 
 /** In a shorter window, the illustration would push the message out of the panel. */
@@ -13,6 +14,7 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 800;
 
 const MESSAGE_ICONS = {
   idle: 'compass-outline',
+  zoomedOut: 'earth-outline',
   empty: 'search-outline',
   unavailable: 'cloud-offline-outline',
   areaTooLarge: 'scan-outline',
@@ -27,13 +29,16 @@ export function SearchMessage({ kind, children }: SearchMessageProps): ReactNode
   const { t } = useTranslation();
   const icon = MESSAGE_ICONS[kind];
   const hasIllustration = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const title = t(`search.messages.${kind}.title`);
+
+  useAnnouncement(kind === 'idle' ? null : title);
 
   return (
     <View style={styles.container}>
       {hasIllustration ? <IconIllustration icon={icon} /> : <IconTile icon={icon} size={48} />}
-      <View accessible role="alert" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <Text variant="section" align="center">
-          {t(`search.messages.${kind}.title`)}
+          {title}
         </Text>
         <Text color="textMuted" align="center">
           {t(`search.messages.${kind}.message`)}

@@ -1,34 +1,36 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type BottomSheet from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaceCategory } from '../../../api/generated';
-import { Chip, ChipRow } from '../../../components/Chip';
-import { SheetBackground, SheetHandle } from '../../../components/SheetParts';
+import { ChipRow } from '../../../components/Chip';
+import { ToastOutlet } from '../../../components/ToastOutlet';
+import type { Coordinates } from '../../../domain/geo';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { spacing } from '../../../styles/tokens';
 import { ResumeImportChip } from '../../import-export/ResumeImportChip';
-import { MapControls } from '../MapControls';
-import { CATEGORIES, CATEGORY_ICONS } from './categories';
+import { MapHeader } from '../MapControls';
+import { CategoryChips } from './CategoryChips';
+import { ResultsPanel, SNAP_INDEX } from './ResultsPanel';
 import { SearchAgainButton } from './SearchAgainButton';
 import { SearchField } from './SearchField';
 import { SearchResults, type SearchResultsProps } from './SearchResults';
-
-const SNAP_INDEX = { half: 1, expanded: 2 };
 
 interface SearchModeProps extends SearchResultsProps {
   initialText: string;
   onClose: () => void;
 }
 
-export function SearchMode({ initialText, onClose, ...resultsProps }: SearchModeProps): ReactNode {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+export function SearchMode({
+  initialText,
+  search,
+  onLocated,
+  onClose,
+  ...pressHandlers
+}: SearchModeProps): ReactNode {
   const panelRef = useRef<BottomSheet>(null);
-  const { criteria, setCriteria, layout } = resultsProps.search;
+  const { criteria, setCriteria, layout, results } = search;
 
   const searchByName = useCallback(
     (text: string) => setCriteria((current) => ({ ...current, text })),
@@ -40,8 +42,13 @@ export function SearchMode({ initialText, onClose, ...resultsProps }: SearchMode
     panelRef.current?.snapToIndex(SNAP_INDEX.half);
   }
 
-  function toggleCategory(category: PlaceCategory): void {
-    setCriteria({ ...criteria, category: category === criteria.category ? null : category });
+  function searchByCategory(category: PlaceCategory | null): void {
+    setCriteria({ ...criteria, category });
+    revealMap();
+  }
+
+  function showUserPosition(position: Coordinates): void {
+    onLocated(position);
     revealMap();
   }
 
@@ -60,62 +67,32 @@ export function SearchMode({ initialText, onClose, ...resultsProps }: SearchMode
 
   return (
     <>
-      <MapControls
-        header={
-          <>
-            <View
-              style={styles.criteria}
-              onLayout={({ nativeEvent }) => layout.setHeaderHeight(nativeEvent.layout.height)}
-            >
-              <SearchField
-                initialText={initialText}
-                onSearch={searchByName}
-                onSubmit={revealMap}
-                onClose={onClose}
-              />
-              <ChipRow>
-                <ResumeImportChip />
-                {CATEGORIES.map((category) => (
-                  <Chip
-                    key={category}
-                    label={t(`search.categories.${category}`)}
-                    icon={CATEGORY_ICONS[category]}
-                    isSelected={category === criteria.category}
-                    isFloating
-                    onPress={() => toggleCategory(category)}
-                  />
-                ))}
-              </ChipRow>
-            </View>
-            <SearchAgainButton search={resultsProps.search} />
-          </>
-        }
-      />
-      <BottomSheet
-        ref={panelRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        index={SNAP_INDEX.half}
-        snapPoints={[layout.collapsedHeight, layout.halfHeight, '100%']}
-        enableDynamicSizing={false}
-        enableBlurKeyboardOnGesture
-        topInset={layout.headerBottom}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onChange={(index) => layout.setIsCollapsed(index < SNAP_INDEX.half)}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          <View style={[styles.results, { paddingBottom: insets.bottom }]}>
-            <SearchResults {...resultsProps} />
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <MapHeader>
+        <View
+          style={styles.criteria}
+          onLayout={({ nativeEvent }) => layout.setHeaderHeight(nativeEvent.layout.height)}
+        >
+          <SearchField
+            initialText={initialText}
+            onSearch={searchByName}
+            onSubmit={revealMap}
+            onClose={onClose}
+          />
+          <ChipRow>
+            <ResumeImportChip />
+            <CategoryChips value={criteria.category} onChange={searchByCategory} />
+          </ChipRow>
+        </View>
+        <SearchAgainButton search={search} />
+      </MapHeader>
+      <ResultsPanel panelRef={panelRef} layout={layout} hasResults={results.length > 0}>
+        <SearchResults search={search} onLocated={showUserPosition} {...pressHandlers} />
+      </ResultsPanel>
+      <ToastOutlet edge="top" inset={layout.headerBottom - spacing.sm} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   criteria: { gap: 6 },
-  results: { paddingHorizontal: spacing.lg },
 });

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { PlaceLink } from '../../../components/PlaceLink';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import type { Coordinates } from '../../../domain/geo';
 import { filterByText } from '../../../domain/placeFilter';
 import type { PlaceStatus } from '../../../domain/placeStatus';
 import { useRankedPlaces } from '../../../hooks/useRankedPlaces';
@@ -15,6 +16,7 @@ import { ROW_ICON_SIZE } from './ResultRow';
 import { SearchMessage } from './SearchMessage';
 import { hasCriteria } from './searchMap';
 import type { PlaceSearch, SearchResult } from './usePlaceSearch';
+import { ZoomedOutMessage } from './ZoomedOutMessage';
 
 const MAX_OWN_PLACE_COUNT = 3;
 
@@ -23,6 +25,7 @@ export interface SearchResultsProps {
   onResultPress: (result: SearchResult) => void;
   onPlacePress: (placeId: string) => void;
   onAddByName: (name: string) => void;
+  onLocated: (position: Coordinates) => void;
 }
 
 /** Returns the user's own places of that name that the results lack. It works offline. */
@@ -37,7 +40,12 @@ function useOwnMatches({ criteria: { text }, results }: PlaceSearch): PlaceStatu
   }, [rankedPlaces, text, results]);
 }
 
-function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps): ReactNode {
+function AreaResults({
+  search,
+  onResultPress,
+  onAddByName,
+  onLocated,
+}: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const { state, criteria, results, outcome, repeatSearch } = search;
 
@@ -47,6 +55,10 @@ function AreaResults({ search, onResultPress, onAddByName }: SearchResultsProps)
         <SkeletonRows rowCount={5} />
       </View>
     );
+  }
+
+  if (state === 'zoomedOut') {
+    return <ZoomedOutMessage onLocated={onLocated} />;
   }
 
   if (state !== 'loaded') {

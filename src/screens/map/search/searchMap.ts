@@ -89,9 +89,12 @@ export async function searchMap(
     viewport,
   );
 
-  if (revealingCamera) {
-    map.moveCamera(revealingCamera);
+  // A slow response must not undo a pan that the user made while waiting.
+  if (!revealingCamera || hasCameraMoved(camera, await map.getCamera())) {
+    return { places, area, camera };
   }
 
-  return { places, area, camera: revealingCamera ?? camera };
+  map.moveCamera(revealingCamera);
+
+  return { places, area, camera: revealingCamera };
 }

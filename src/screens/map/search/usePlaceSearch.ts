@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState, type Dispatch, type SetStateActio
 
 import { ApiError } from '../../../api/ApiError';
 import { useApiClient, useIsConnected } from '../../../contexts/ApiContext';
+import { useAppState } from '../../../contexts/StoreContext';
 import { usePlaceIndex } from '../../../hooks/usePlaceIndex';
 import type { MapRef } from '../useMapCamera';
 import { useResetOnChange } from '../useResetOnChange';
@@ -15,7 +16,11 @@ import {
 } from './searchMap';
 import { useSearchLayout, type SearchLayout } from './useSearchLayout';
 
-export type SearchState = 'idle' | 'loading' | 'loaded' | 'unavailable' | 'areaTooLarge';
+/** Further out, a category alone would list the places of whichever town is nearest the center. */
+const MIN_CATEGORY_SEARCH_ZOOM = 7;
+
+export type SearchState =
+  'idle' | 'zoomedOut' | 'loading' | 'loaded' | 'unavailable' | 'areaTooLarge';
 
 export interface SearchResult extends FoundPlace {
   savedPlaceId: string | undefined;
@@ -34,7 +39,7 @@ export interface PlaceSearch {
 
 function getSearchState(
   { isFetching, isSuccess, error }: UseQueryResult,
-  isConnected: boolean,
+  { isConnected, isZoomedOut }: { isConnected: boolean; isZoomedOut: boolean },
 ): SearchState {
   if (isFetching) {
     return 'loading';
@@ -48,7 +53,11 @@ function getSearchState(
     return 'areaTooLarge';
   }
 
-  return error || !isConnected ? 'unavailable' : 'idle';
+  if (error || !isConnected) {
+    return 'unavailable';
+  }
+
+  return isZoomedOut ? 'zoomedOut' : 'idle';
 }
 
 /** `initialText` is undefined while Search is closed. Each change of it starts a new search. */
@@ -59,6 +68,10 @@ export function usePlaceSearch(mapRef: MapRef, initialText: string | undefined):
   const [criteria, setCriteria] = useState<SearchCriteria>(initialCriteria);
   const layout = useSearchLayout();
   const lastOutcome = useRef<SearchOutcome | null>(null);
+  const isZoomedOut = useAppState(
+    ({ settings }) => (settings.lastCamera?.zoom ?? 0) < MIN_CATEGORY_SEARCH_ZOOM,
+  );
+  const canSearch = isZoomedOut ? criteria.text !== '' : hasCriteria(criteria);
 
   useResetOnChange(initialText, () => setCriteria(initialCriteria));
   useEffect(() => {
@@ -79,12 +92,12 @@ export function usePlaceSearch(mapRef: MapRef, initialText: string | undefined):
 
       return lastOutcome.current;
     },
-    enabled: isConnected && hasCriteria(criteria),
+    enabled: isConnected && canSearch,
     staleTime: Infinity,
     gcTime: 0,
   });
 
-  const state = getSearchState(query, isConnected);
+  const state = getSearchState(query, { isConnected, isZoomedOut });
   const outcome = state === 'loaded' ? query.data : undefined;
   const placeIndex = usePlaceIndex(initialText !== undefined);
   const results = useMemo(
