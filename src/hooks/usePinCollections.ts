@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { buildOverlayCollection, buildPlaceCollection, type PinCollection } from '../map/features';
 import type { MapViewProps } from '../services/MapView';
@@ -10,8 +10,11 @@ export interface PinCollections {
 
 /** Memoized separately, so that moving an overlay does not send every place to the map again. */
 export function usePinCollections(props: MapViewProps): PinCollections {
-  const { places, selectedPlace, draftPin, searchMarkers, userPosition } = props;
-  const selectedPlaceId = selectedPlace?.place.id;
+  const { selectedPlace, draftPin, searchMarkers, userPosition } = props;
+
+  // Deferred, so that a list or a sheet responds before the map serializes thousands of places.
+  const places = useDeferredValue(props.places);
+  const selectedPlaceId = useDeferredValue(selectedPlace?.place.id);
 
   const placeCollection = useMemo(
     () => buildPlaceCollection(places, selectedPlaceId),
