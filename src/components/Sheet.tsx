@@ -21,6 +21,9 @@ import { DiscardDialog } from './DiscardDialog';
 import { SHEET_HANDLE_HEIGHT, SheetBackground, SheetHandle, SheetHeader } from './SheetParts';
 import { ToastOutlet } from './ToastOutlet';
 
+/** The library ignores a move to position 0, which leaves a full-height sheet half open after a resize. */
+const TOP_MARGIN = spacing.sm;
+
 interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string | null;
@@ -50,7 +53,7 @@ export function Sheet({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const maxHeight = useSafeAreaFrame().height - insets.top;
+  const maxHeight = useSafeAreaFrame().height - insets.top - TOP_MARGIN;
   const isOverMap = useIsOverMap();
   const sheetRef = useRef<BottomSheet>(null);
   const [phase, setPhase] = useState<'opening' | 'open' | 'closed'>('opening');
@@ -104,6 +107,7 @@ export function Sheet({
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
           topInset={insets.top}
+          maxDynamicContentSize={maxHeight}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           onChange={(snapIndex) => snapIndex >= 0 && setPhase('open')}
