@@ -30,10 +30,13 @@ export function useSyncEngine(): SyncEngine {
       ['reverted', report.revertedCount],
       ['refused', report.refusedCount],
     ] as const;
-    const message = counts
+    const groupMessages = report.revokedGroupNames.map((name) =>
+      t('sync.toasts.revoked', { name }),
+    );
+    const countMessages = counts
       .filter(([, count]) => count > 0)
-      .map(([key, count]) => t(`sync.toasts.${key}`, { count }))
-      .join(' ');
+      .map(([key, count]) => t(`sync.toasts.${key}`, { count }));
+    const message = [...groupMessages, ...countMessages].join(' ');
 
     if (message) {
       showToast({ message });

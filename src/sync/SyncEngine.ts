@@ -93,7 +93,7 @@ export class SyncEngine {
       signal,
       pushBatchSize: this.pushBatchSize,
       refusedVersions: new Map(),
-      report: { revertedCount: 0, refusedCount: 0, copiedPlaceCount: 0 },
+      report: { revertedCount: 0, refusedCount: 0, copiedPlaceCount: 0, revokedGroupNames: [] },
       onProgress: (progress) => this.activity.setState({ progress }),
     };
   }

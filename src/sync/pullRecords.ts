@@ -22,9 +22,18 @@ function getRevokedIds(page: PulledPage, recordType: RecordType): string[] {
   return page.revokedRecords.filter(({ type }) => type === recordType).map(({ id }) => id);
 }
 
+function revokeGroup(run: SyncRun, draft: Draft, groupId: string): void {
+  const group = draft.groups.get(groupId);
+  setGroupRevoked(draft, groupId, true);
+
+  if (group) {
+    run.report.revokedGroupNames.push(group.name);
+  }
+}
+
 function applyPage(run: SyncRun, draft: Draft, page: PulledPage): void {
   applyGroups(draft, page.groups);
-  getRevokedIds(page, 'group').forEach((groupId) => setGroupRevoked(draft, groupId, true));
+  getRevokedIds(page, 'group').forEach((groupId) => revokeGroup(run, draft, groupId));
 
   // Copies come first, so that another device's edit or deletion of the same copy replaces them.
   for (const placeId of getRevokedIds(page, 'place')) {

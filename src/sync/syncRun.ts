@@ -15,6 +15,7 @@ export interface SyncReport {
   /** Records that the server rejected and does not have. They stay on the phone, pending. */
   refusedCount: number;
   copiedPlaceCount: number;
+  revokedGroupNames: string[];
 }
 
 /** What the steps of one sync share. */

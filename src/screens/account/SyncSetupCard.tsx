@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useAppState, useAppStore } from '../../contexts/StoreContext';
+import { useToast } from '../../contexts/ToastContext';
 import { isLive } from '../../domain/records';
 import { getVisits } from '../../domain/placeEntry';
 import { useSyncSetupChoice } from '../../hooks/useSyncSetupChoice';
@@ -49,6 +50,12 @@ function SetupQuestion({ choice }: { choice: SetupChoice }): ReactNode {
 function UploadOrMergeOptions(): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
+  const { showToast } = useToast();
+
+  function startBackup(mode: 'upload' | 'merge'): void {
+    linkAccount(store, mode);
+    showToast({ message: t('sync.uploadOrMerge.chosen') });
+  }
 
   return (
     <>
@@ -57,13 +64,13 @@ function UploadOrMergeOptions(): ReactNode {
         title={t('sync.uploadOrMerge.merge')}
         description={t('sync.uploadOrMerge.mergeDescription')}
         tagLabel={t('sync.uploadOrMerge.recommended')}
-        onPress={() => linkAccount(store, 'merge')}
+        onPress={() => startBackup('merge')}
       />
       <SyncSetupOption
         icon="cloud-upload-outline"
         title={t('sync.uploadOrMerge.upload')}
         description={t('sync.uploadOrMerge.uploadDescription')}
-        onPress={() => linkAccount(store, 'upload')}
+        onPress={() => startBackup('upload')}
       />
     </>
   );

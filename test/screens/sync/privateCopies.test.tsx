@@ -57,7 +57,15 @@ it('tells a removed member about the private copy', async () => {
   await pressButton('Visited today');
   await advanceTime(EDIT_DEBOUNCE_MS);
 
-  expect(
-    screen.getByText('1 place is no longer shared with you. You have a private copy.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/You keep a private copy of 1 place/)).toBeOnTheScreen();
+});
+
+it('names the group to a removed member who has nothing to keep', async () => {
+  const { owner, member } = await openSharedPlace();
+  await pressButton('Close');
+
+  await owner.removeMember(TEST_GROUP_ID, member.userCode);
+  await resumeApp();
+
+  expect(await screen.findByText('You are no longer in “Lunch”.')).toBeOnTheScreen();
 });

@@ -33,6 +33,15 @@ describe('the first sign-in with local data', () => {
     expect(screen.getByText('Finish setting up backup')).toBeOnTheScreen();
   });
 
+  it('confirms the choice on Plan, which shows no sync status', async () => {
+    await renderFirstSignIn();
+    await openSettingsRow('Plan');
+
+    await pressButton(/^Upload/);
+
+    expect(await screen.findByText('Backup is on')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Merge', 1],
     ['Upload', 2],

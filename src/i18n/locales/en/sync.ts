@@ -39,6 +39,7 @@ export const sync = {
     uploadDescription:
       'Adds this phone’s groups as they are. A place that your account already has will show twice.',
     recommended: 'Recommended',
+    chosen: 'Backup is on',
   },
   differentAccount: {
     title: 'These places are from another account',
@@ -65,9 +66,9 @@ export const sync = {
     copied: 'Copied to your private group “{{name}}”',
   },
   toasts: {
-    copied_one: '{{count, number}} place is no longer shared with you. You have a private copy.',
-    copied_other:
-      '{{count, number}} places are no longer shared with you. You have private copies.',
+    revoked: 'You are no longer in “{{name}}”.',
+    copied_one: 'You keep a private copy of {{count, number}} place that was shared.',
+    copied_other: 'You keep private copies of {{count, number}} places that were shared.',
     reverted_one: '{{count, number}} change was not allowed and has been undone.',
     reverted_other: '{{count, number}} changes were not allowed and have been undone.',
     refused_one: '{{count, number}} change could not be backed up. It stays on this phone.',
