@@ -4,19 +4,19 @@ import { copyGroupPrivately } from '../sync/privateCopies';
 import { removeLeftGroup } from '../sync/revocations';
 import { useSyncGroupNames } from './useSyncGroupNames';
 
-type FinishLeaving = (groupId: string, options: { keepCopy: boolean }) => Promise<void>;
+type FinishLeaving = (groupId: string, options: { shouldCopyAll: boolean }) => Promise<void>;
 
 /**
  * Returns a function to call once the server has ended the user's membership. The places that the
- * user added or visited are always copied; `keepCopy` copies the others too.
+ * user added or visited are always copied; `shouldCopyAll` copies the others too.
  */
 export function useFinishLeaving(): FinishLeaving {
   const store = useAppStore();
   const { syncNow } = useSync();
   const groupNames = useSyncGroupNames();
 
-  return async (groupId, { keepCopy }) => {
-    if (keepCopy && store.getState().groups.has(groupId)) {
+  return async (groupId, { shouldCopyAll }) => {
+    if (shouldCopyAll && store.getState().groups.has(groupId)) {
       copyGroupPrivately(store, groupId, groupNames);
     }
 

@@ -1,12 +1,13 @@
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../database/database.js';
+import { DAY_MS } from '../subscription/plan.js';
 import { matchAnyId } from '../sync/array-sql.js';
 import { type GroupRow, groupTable } from '../sync/records.table.js';
 import { type InvitationRow, invitationTable } from './invitation.table.js';
 import type { Invitation, InvitationStatus } from './sharing.schemas.js';
 
-const INVITATION_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const INVITATION_LIFETIME_MS = 14 * DAY_MS;
 
 function getStatus({ status, expiresAt }: InvitationRow): InvitationStatus {
   return status === 'pending' && expiresAt <= new Date() ? 'expired' : status;

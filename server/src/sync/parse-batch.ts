@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { recordIdSchema } from './field.schemas.js';
 import {
   type PushedGroup,
   pushedGroupSchema,
@@ -10,7 +11,6 @@ import {
   type RecordType,
 } from './record.schemas.js';
 import type { PushRequest, RecordReference, RejectedRecord } from './sync.schemas.js';
-import { recordIdSchema } from './field.schemas.js';
 
 const MAX_ECHOED_ID_LENGTH = 100;
 

@@ -20,14 +20,14 @@ export function LeaveGroupRow({ group, userCode }: { group: Group; userCode: str
   const { syncNow } = useSync();
   const finishLeaving = useFinishLeaving();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [keepCopy, setKeepCopy] = useState(true);
+  const [shouldCopyAll, setShouldCopyAll] = useState(true);
   const { id, name } = group;
 
   async function leaveGroup(): Promise<string> {
     // An edit that this sync cannot send ends up in the private copy.
     await syncNow();
     await ignoreGroupNotFound(removeMember({ client, path: { id, code: userCode } }));
-    await finishLeaving(id, { keepCopy });
+    await finishLeaving(id, { shouldCopyAll });
 
     return t('sharing.leave.done', { name });
   }
@@ -54,13 +54,13 @@ export function LeaveGroupRow({ group, userCode }: { group: Group; userCode: str
           <View role="radiogroup" aria-label={t('sharing.leave.copyTitle')}>
             <RadioRow
               label={t('sharing.leave.copyAll')}
-              isSelected={keepCopy}
-              onPress={() => setKeepCopy(true)}
+              isSelected={shouldCopyAll}
+              onPress={() => setShouldCopyAll(true)}
             />
             <RadioRow
               label={t('sharing.leave.copyOwn')}
-              isSelected={!keepCopy}
-              onPress={() => setKeepCopy(false)}
+              isSelected={!shouldCopyAll}
+              onPress={() => setShouldCopyAll(false)}
             />
           </View>
           <Text variant="secondary" color="textMuted">
