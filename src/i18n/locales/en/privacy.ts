@@ -50,7 +50,7 @@ export const privacy = {
       title: 'Signing in',
       recipient: 'To Apple or Google, then to Verdue',
       detail:
-        'Proof of who you are, which can include your name and email. Verdue keeps neither. It keeps an account ID and, with Apple, a key that ends the sign-in when you delete your account.',
+        'Proof of who you are, which can include your name and email. The server keeps neither. It keeps an account ID and, with Apple, a key that ends the sign-in when you delete your account.',
     },
     payment: {
       title: 'Paying',
