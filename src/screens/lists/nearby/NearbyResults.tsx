@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import type { PlaceStatus } from '../../../domain/placeStatus';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useRankedPlaces } from '../../../hooks/useRankedPlaces';
 import { spacing } from '../../../styles/tokens';
+import { AnimatedList } from '../AnimatedList';
 import { useAnimatedVisit } from '../useAnimatedVisit';
 import { AllClosedState, NoneInRadiusState } from './EmptyResults';
 import { NearbySummary } from './NearbySummary';
@@ -23,7 +23,7 @@ export function NearbyResults({ fix }: { fix: LocationFix }): ReactNode {
   const rankedPlaces = useRankedPlaces();
   const radiusMeters = useAppState((state) => state.settings.nearbyRadiusM);
   const { now } = useClock();
-  const { listRef, recordVisit } = useAnimatedVisit<PlaceStatus>();
+  const { listRef, isAnimating, recordVisit } = useAnimatedVisit<PlaceStatus>();
   const pullToRefresh = usePullToRefresh();
   const [isOpenNowSelected, setIsOpenNowSelected] = useState(false);
 
@@ -44,12 +44,11 @@ export function NearbyResults({ fix }: { fix: LocationFix }): ReactNode {
           <RadiusChips />
         </ChipRow>
       </View>
-      <FlashList
+      <AnimatedList
         ref={listRef}
+        isAnimating={isAnimating}
         data={statuses}
         keyExtractor={({ place }) => place.id}
-        // Otherwise Undo would insert the nearest place above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         renderItem={({ item: status, index }) => (
           <PlaceRow
