@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { ConfirmDialog } from '../../components/Dialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import type { PlaceStatus } from '../../domain/placeStatus';
 
 interface AlreadySavedNoticeProps {
@@ -40,15 +40,7 @@ export function AlreadySavedNotice({
         }}
       />
       {isConfirming && (
-        <ConfirmDialog
-          title={t('placeForm.alreadySaved.discardTitle')}
-          message={t('placeForm.alreadySaved.discardMessage')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
-          onConfirm={onOpen}
-          onDismiss={() => setIsConfirming(false)}
-        />
+        <DiscardDialog onConfirm={onOpen} onDismiss={() => setIsConfirming(false)} />
       )}
     </>
   );

@@ -143,7 +143,7 @@ describe('a place that is already saved', () => {
 
     await pressButton('Open');
 
-    expect(screen.getByText('Discard your note?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('can be saved a second time', async () => {

@@ -29,8 +29,6 @@ export const placeForm = {
     title: 'Already saved',
     message: '{{name}} is in {{group}}.',
     open: 'Open',
-    discardTitle: 'Discard your note?',
-    discardMessage: 'The note that you typed is not added to the saved place.',
     saveAnyway: 'Save anyway',
   },
   sharedHint: 'Members of this group will see this place, its notes and its visits.',
