@@ -30,7 +30,7 @@ export function BrowseMode({
   onBottomInsetChange,
 }: BrowseModeProps): ReactNode {
   const { t } = useTranslation();
-  const canFilter = filter.hasSavedPlaces || filter.groups.length > 1;
+  const canFilter = filter.groups.length > 1;
 
   return (
     <MapControls

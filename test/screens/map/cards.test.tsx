@@ -45,3 +45,9 @@ describe('"Go next"', () => {
     expect(screen.getByRole('button', { name: /Nothing due/ })).toHaveTextContent(/Due in 3 days/);
   });
 });
+
+it('shows no group filter while there is only one group', async () => {
+  await renderMap({ entries: [buildEntry()] });
+
+  expect(screen.queryByRole('radio', { name: 'All' })).not.toBeOnTheScreen();
+});

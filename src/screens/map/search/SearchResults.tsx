@@ -113,7 +113,7 @@ export function SearchResults(props: SearchResultsProps): ReactNode {
   return (
     <>
       <View style={styles.ownPlaces}>
-        <Text variant="section" role="heading">
+        <Text variant="section" role="heading" style={styles.ownPlacesTitle}>
           {t('search.yourPlaces')}
         </Text>
         {ownMatches.map((status) => (
@@ -138,5 +138,6 @@ export function SearchResults(props: SearchResultsProps): ReactNode {
 
 const styles = StyleSheet.create({
   ownPlaces: { marginBottom: spacing.sm },
+  ownPlacesTitle: { paddingVertical: spacing.sm },
   skeleton: { marginHorizontal: -spacing.lg },
 });
