@@ -8,6 +8,7 @@ import { AppLoader } from './AppLoader';
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { UnreadableDataDialog } from './components/UnreadableDataDialog';
+import { WriteErrorAnnouncer } from './components/WriteError';
 import { ServicesContext } from './contexts/ServicesContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -25,6 +26,7 @@ export function App({ services }: { services: Services }): ReactNode {
               <AppProviders>
                 <RootNavigator />
                 <UnreadableDataDialog />
+                <WriteErrorAnnouncer />
               </AppProviders>
             </ErrorBoundary>
           </AppLoader>

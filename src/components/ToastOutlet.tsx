@@ -1,18 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { useAppState } from '../contexts/StoreContext';
 import { createStylesHook } from '../contexts/ThemeContext';
 import { useCurrentToast, useToast, type Toast } from '../contexts/ToastContext';
 import { radius, spacing } from '../styles/tokens';
-import { Banner } from './Banner';
 import { BrandMark } from './BrandMark';
 import { StarBurst } from './StarBurst';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WriteErrorBanner } from './WriteError';
 
 const FADE_DURATION_MS = 160;
 
@@ -59,10 +57,8 @@ interface ToastOutletProps {
  * because on iOS a modal route covers anything that the root renders.
  */
 export function ToastOutlet({ edge, inset }: ToastOutletProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const toast = useCurrentToast();
-  const hasWriteError = useAppState((state) => state.hasWriteError);
   const isFocused = useIsFocused();
 
   if (!isFocused) {
@@ -71,14 +67,7 @@ export function ToastOutlet({ edge, inset }: ToastOutletProps): ReactNode {
 
   return (
     <View style={[styles.outlet, { [edge]: inset + spacing.sm }]}>
-      {hasWriteError && (
-        <Banner
-          tone="dangerTonal"
-          icon="alert-circle"
-          title={t('common.storage.writeErrorTitle')}
-          message={t('common.storage.writeErrorMessage')}
-        />
-      )}
+      <WriteErrorBanner />
       {toast && <ToastBar key={toast.message} {...toast} />}
     </View>
   );

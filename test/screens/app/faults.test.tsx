@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { WRITE_RETRY_DELAY_MS } from '../../../src/store/persistence/startPersistence';
 import { STORAGE_KEYS } from '../../../src/store/persistence/storageFormat';
@@ -24,6 +25,14 @@ describe('when the disk is full', () => {
 
   it('shows an error', () => {
     expect(screen.getByText(WRITE_ERROR)).toBeOnTheScreen();
+  });
+
+  it('announces the error once, also after a change of screen', async () => {
+    await pressButton('History');
+
+    const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibility).mock;
+
+    expect(calls.filter(([message]) => message.startsWith(WRITE_ERROR))).toHaveLength(1);
   });
 
   it('removes the error once a retry succeeds', async () => {
