@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -8,6 +8,9 @@ import { TONES, type Tone } from '../styles/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** With large text, the action wraps below the message instead of squeezing it. */
+const MIN_TEXT_WIDTH = 90;
 
 interface BannerProps {
   tone: Tone;
@@ -28,6 +31,7 @@ export function Banner({
   isAnnounced = tone === 'dangerTonal',
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { background, foreground } = TONES[tone];
   const announcement = message ? `${title}. ${message}` : title;
 
@@ -36,7 +40,11 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
-      <View role="alert" accessible style={styles.texts}>
+      <View
+        role="alert"
+        accessible
+        style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
         <Text variant="bodyStrong" color={foreground}>
           {title}
         </Text>
@@ -60,13 +68,15 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.button,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   action: { alignItems: 'flex-end', justifyContent: 'center', marginVertical: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 });
