@@ -10,16 +10,18 @@ import { SessionProvider } from './contexts/SessionContext';
 import { SyncProvider } from './contexts/SyncContext';
 import { useTheme } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
+import { useIsScreenReaderEnabled } from './hooks/useIsScreenReaderEnabled';
 import { createPaperTheme } from './styles/libraryThemes';
 
 /** DialogHost is innermost, so that the dialogs in its portal can use every context. */
 export function AppProviders({ children }: PropsWithChildren): ReactNode {
   const theme = useTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   return (
     <ClockProvider>
-      <ToastProvider>
+      <ToastProvider isScreenReaderEnabled={isScreenReaderEnabled}>
         <ApiProvider>
           <SessionProvider>
             <SyncProvider>

@@ -2,6 +2,7 @@ import type { Services } from '../../src/services/Services';
 import { updateSettings } from '../../src/store/actions/settingsActions';
 import { createDevBilling } from '../account/createDevBilling';
 import { testLoginAuth } from '../account/testLoginAuth';
+import { createScreenReaderStandIn } from '../createScreenReaderStandIn';
 import { DEMO_CAMERA } from '../demo/demoData';
 import { loadStandaloneStore } from '../loadStandaloneStore';
 import { createPlainTokenStorage } from '../plainTokenStorage';
@@ -33,6 +34,7 @@ export async function createBrowserServices(scenario: Scenario): Promise<Service
     auth: testLoginAuth,
     billing: createDevBilling(),
     network: browserNetwork,
+    screenReader: createScreenReaderStandIn({ isEnabled: false }),
     location: browserLocation,
     files: browserFiles,
     MapView: createMapLibreMapView({ hasTiles: true }),

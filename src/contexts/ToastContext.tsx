@@ -9,7 +9,11 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS } from '../styles/tokens';
+import {
+  ACTION_TOAST_DURATION_MS,
+  SPOKEN_ACTION_TOAST_DURATION_MS,
+  TOAST_DURATION_MS,
+} from '../styles/tokens';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Toast {
@@ -29,9 +33,15 @@ const ToastControlsContext = createContext<ToastControls | null>(null);
 const CurrentToastContext = createContext<Toast | null>(null);
 
 /** Holds the one current toast. The focused screen's ToastOutlet draws it. */
-export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+export function ToastProvider({
+  isScreenReaderEnabled,
+  children,
+}: PropsWithChildren<{ isScreenReaderEnabled: boolean }>): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const controls = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null) }), []);
+  const actionDurationMs = isScreenReaderEnabled
+    ? SPOKEN_ACTION_TOAST_DURATION_MS
+    : ACTION_TOAST_DURATION_MS;
 
   useEffect(() => {
     if (!toast) {
@@ -41,11 +51,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       controls.hideToast,
-      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+      toast.action ? actionDurationMs : TOAST_DURATION_MS,
     );
 
     return () => clearTimeout(timer);
-  }, [toast, controls]);
+  }, [toast, controls, actionDurationMs]);
 
   return (
     <ToastControlsContext value={controls}>

@@ -9,6 +9,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { phoneFiles } from './phoneFiles';
 import { phoneLocation } from './phoneLocation';
+import { screenReaderMonitor } from './screenReaderMonitor';
 import { secureTokenStorage } from './secureTokenStorage';
 
 const DEFAULT_PLAN_PRODUCT_ID = 'verdue_monthly';
@@ -24,6 +25,7 @@ export function createPhoneServices(): Services {
     }),
     billing: createStoreBilling(process.env.EXPO_PUBLIC_PLAN_PRODUCT_ID || DEFAULT_PLAN_PRODUCT_ID),
     network: createNetworkMonitor(),
+    screenReader: screenReaderMonitor,
     location: phoneLocation,
     files: phoneFiles,
     MapView: createMapboxMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),

@@ -8,6 +8,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationService } from './LocationService';
 import type { MapView } from './MapView';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { ScreenReaderMonitor } from './ScreenReaderMonitor';
 import type { TokenStorage } from './TokenStorage';
 
 export interface ApiConnection {
@@ -24,6 +25,7 @@ export interface Services {
   auth: AuthService;
   billing: Billing;
   network: NetworkMonitor;
+  screenReader: ScreenReaderMonitor;
   location: LocationService;
   files: FileService;
   MapView: MapView;

@@ -8,6 +8,8 @@ export const MIN_TOUCH_TARGET = 44;
 
 export const TOAST_DURATION_MS = 4500;
 export const ACTION_TOAST_DURATION_MS = 7500;
+/** A screen reader reaches the toast's action only after many swipes. */
+export const SPOKEN_ACTION_TOAST_DURATION_MS = 60_000;
 
 export const fonts = {
   regular: 'Inter_400Regular',

@@ -1,3 +1,4 @@
+import { createScreenReaderStandIn } from '../../dev/createScreenReaderStandIn';
 import { FakeApi } from '../../dev/fake-api/FakeApi';
 import { MemoryStorage } from '../../dev/memoryStorage';
 import { createPlainTokenStorage } from '../../dev/plainTokenStorage';
@@ -19,6 +20,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     auth: new FakeAuth(),
     billing: new FakeBilling(),
     network: new FakeNetwork(),
+    screenReader: createScreenReaderStandIn({ isEnabled: false }),
     location: { requestFix: jest.fn(async () => ({ outcome: 'denied' })), openSettings: jest.fn() },
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn() },
     MapView: FakeMapView,
