@@ -10,6 +10,7 @@ import { useMapFocus } from '../../contexts/MapFocusContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { Coordinates } from '../../domain/geo';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import type { PlaceFormState } from '../../navigation/mapRoutes';
 import type { RootScreenProps, TabParamList } from '../../navigation/routes';
 import type { MapViewHandle } from '../../services/MapView';
@@ -18,6 +19,7 @@ import { BrowseMode } from './BrowseMode';
 import { MapLayer } from './MapControls';
 import { SearchMode } from './search/SearchMode';
 import { usePlaceSearch } from './search/usePlaceSearch';
+import { SpokenPins } from './SpokenPins';
 import { useMapCamera } from './useMapCamera';
 import { useMapFilter } from './useMapFilter';
 import { useMapPins } from './useMapPins';
@@ -40,6 +42,7 @@ export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
   const { showToast } = useToast();
   const frame = useSafeAreaFrame();
   const focus = useMapFocus();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [cardInset, setCardInset] = useState(0);
 
   const mapRef = useRef<MapViewHandle>(null);
@@ -99,6 +102,9 @@ export function MapScreen({ route, navigation }: MapScreenProps): ReactNode {
         />
       </View>
       <MapLayer isVisible={!focus && !pinAdjustment}>
+        {isScreenReaderEnabled && !isSearching && (
+          <SpokenPins places={filter.places} initialCamera={initialCamera} />
+        )}
         {searchText === undefined ? (
           <BrowseMode
             filter={filter}

@@ -4,6 +4,7 @@ export const map = {
   addPlace: 'Add a place',
   unavailable: 'Map unavailable',
   open: 'Open',
+  openPlace: 'Open place',
   goNext: 'Go next',
   nothingDue: 'Nothing due · next up',
   legend: {
