@@ -12,8 +12,8 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { isLive, type Group } from '../../domain/records';
 import { useGroups } from '../../hooks/useGroups';
 import { spacing } from '../../styles/tokens';
-import { GroupCard } from './GroupCard';
 import { Inbox } from './Inbox';
+import { SharingGroupCard } from './SharingGroupCard';
 import { useRefreshSharing } from './useRefreshSharing';
 import { useScrollAboveKeyboard } from './useScrollAboveKeyboard';
 
@@ -70,7 +70,7 @@ export function SharingContent({ userCode, initialGroupId }: SharingContentProps
 
         return (
           <View key={group.id} onLayout={(event) => isExpanded && onTargetLayout(event)}>
-            <GroupCard
+            <SharingGroupCard
               group={group}
               userCode={userCode}
               isExpanded={isExpanded}

@@ -18,7 +18,7 @@ import { LeaveGroupRow } from './LeaveGroupRow';
 import { MemberList } from './MemberList';
 import { useGroupMembers } from './useGroupMembers';
 
-interface GroupCardProps {
+interface SharingGroupCardProps {
   group: Group;
   userCode: string;
   isExpanded: boolean;
@@ -37,7 +37,12 @@ function formatSummary(t: TFunction, group: Group, groupMembers?: GroupMembers |
     : t('sharing.groups.memberCount', { count: members.length });
 }
 
-export function GroupCard({ group, userCode, isExpanded, onToggle }: GroupCardProps): ReactNode {
+export function SharingGroupCard({
+  group,
+  userCode,
+  isExpanded,
+  onToggle,
+}: SharingGroupCardProps): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
   const membersQuery = useGroupMembers(group.id, isExpanded || group.shared);
