@@ -10,8 +10,8 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_ADDRESS_LENGTH = 300;
 const MAX_PROVIDER_ID_LENGTH = 100;
 const MAX_HOURS_JSON_LENGTH = 2000;
-export const MIN_INTERVAL_DAYS = 1;
-export const MAX_INTERVAL_DAYS = 365;
+const MIN_INTERVAL_DAYS = 1;
+const MAX_INTERVAL_DAYS = 365;
 export const DEFAULT_INTERVAL_DAYS = 14;
 
 /** Blues, purples, pinks and browns only, so that a tag never reads as a due color. */

@@ -6,7 +6,7 @@ import type { GroupNames } from './groupNames';
 import { restoreIfDeleted } from './privateCopies';
 
 /** True for a group that the app made, that nobody edited and that the server has not stored. */
-export function isUneditedLocalGroup(group: Group): boolean {
+function isUneditedLocalGroup(group: Group): boolean {
   return group.updatedAt === UNEDITED_TIMESTAMP && group.ownerCode === null;
 }
 

@@ -20,7 +20,7 @@ type SessionRequest = Request & { user?: SessionUser | null };
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
 
 @Injectable()
-export class SessionGuard implements CanActivate {
+class SessionGuard implements CanActivate {
   constructor(private readonly sessionService: SessionService) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {

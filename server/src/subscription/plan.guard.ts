@@ -13,7 +13,7 @@ import { apiErrorSchema, ApiException } from '../http/api-exception.js';
 import { SubscriptionService } from './subscription.service.js';
 
 @Injectable()
-export class PlanGuard implements CanActivate {
+class PlanGuard implements CanActivate {
   constructor(private readonly subscriptionService: SubscriptionService) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {

@@ -28,7 +28,7 @@ export async function signIn(
   return user;
 }
 
-export async function setPlan(testApp: TestApp, user: TestUser, plan: DevPlanName) {
+async function setPlan(testApp: TestApp, user: TestUser, plan: DevPlanName) {
   await testApp.http
     .post('/subscription/verify')
     .set(user.headers)

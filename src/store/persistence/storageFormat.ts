@@ -1,7 +1,7 @@
 /** The keys and values in device storage. Each value is `{ version, data }` as JSON. */
 import { z } from 'zod';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export const STORAGE_KEYS = {
   groups: 'verdue:groups',

@@ -10,7 +10,7 @@ export async function openSettingsRow(page: Page, title: 'Account' | 'Plan' | 'S
 }
 
 /** Starts on a screen that shows the sign-in buttons. */
-export async function submitTestLogin(page: Page, subject: string = randomUUID()) {
+async function submitTestLogin(page: Page, subject: string = randomUUID()) {
   await pressButton(page, 'Sign in with Apple');
   await page.getByRole('textbox', { name: 'Another login' }).fill(subject);
   await pressButton(page, 'Continue');
