@@ -2,7 +2,7 @@
 import moment from 'moment';
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the date on which `instant` falls in the device's time zone. */
 export function toCalendarDate(instant: Date | number): string {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const EARTH_RADIUS_METERS = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),

@@ -1,5 +1,5 @@
 /** Web Mercator math for a map without rotation or pitch. */
-import type { Bounds, Camera, Coordinates } from '../domain/geo';
+import { RADIANS_PER_DEGREE, type Bounds, type Camera, type Coordinates } from '../domain/geo';
 import type { CameraTarget } from '../services/MapView';
 
 export const MIN_ZOOM = 1;
@@ -8,7 +8,6 @@ export const MAX_ZOOM = 19;
 /** The width of the world at zoom 0, in points. */
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.051129;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface ScreenPoint {
   x: number;
@@ -20,7 +19,7 @@ export interface ViewSize {
   height: number;
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -29,7 +28,7 @@ function getWorldSize(zoom: number): number {
 }
 
 function toMercatorY(lat: number): number {
-  return Math.asinh(Math.tan(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE));
+  return Math.asinh(Math.tan(clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE));
 }
 
 /** A longitude within ±180 is returned as is, without rounding error. */
@@ -80,7 +79,7 @@ export function getViewBounds(camera: Camera, { width, height }: ViewSize): Boun
 }
 
 export function getTargetCamera(target: CameraTarget, currentZoom: number): Camera {
-  const zoom = clamp(target.zoom ?? currentZoom, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampNumber(target.zoom ?? currentZoom, MIN_ZOOM, MAX_ZOOM);
   const center = getCoordinatesAtOffset({ ...target, zoom }, { x: 0, y: target.offsetY ?? 0 });
 
   return { ...center, zoom };

@@ -1,12 +1,13 @@
 import { ApiUser } from '../../dev/ApiUser';
 import { FakeApi } from '../../dev/fake-api/FakeApi';
 import { SyncDevice, syncInOrder } from '../../test/support/SyncDevice';
+import { MILLISECONDS_PER_DAY } from '../domain/calendarDate';
 import { deleteGroup } from '../store/actions/groupActions';
 import { updatePlace } from '../store/actions/placeActions';
 import { endSession } from '../store/actions/sessionActions';
 import { recordVisit } from '../store/actions/visitActions';
 
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * MILLISECONDS_PER_DAY;
 
 async function setUpPhone() {
   const api = new FakeApi();

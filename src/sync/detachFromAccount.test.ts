@@ -1,23 +1,9 @@
-import { setUpSharedGroup } from '../../test/support/setUpSharedGroup';
-import { syncInOrder } from '../../test/support/SyncDevice';
-import { recordVisit } from '../store/actions/visitActions';
+import { MEMBER_DATE, OWNER_DATE, setUpVisitedPlace } from '../../test/support/setUpVisitedPlace';
 import { detachFromAccount } from './detachFromAccount';
 import { linkAccount } from './syncSetup';
 
-const MEMBER_DATE = '2025-03-01';
-const OWNER_DATE = '2025-03-02';
-
-async function setUpDevices() {
-  const { owner, member, place } = await setUpSharedGroup();
-  recordVisit(member.store, place.id, MEMBER_DATE);
-  recordVisit(owner.store, place.id, OWNER_DATE);
-  await syncInOrder(owner, member, owner);
-
-  return { owner, member };
-}
-
 it('keeps every visit in a group that the user owned', async () => {
-  const { owner } = await setUpDevices();
+  const { owner } = await setUpVisitedPlace();
 
   await detachFromAccount(owner.store);
 
@@ -25,7 +11,7 @@ it('keeps every visit in a group that the user owned', async () => {
 });
 
 it('keeps only the user’s visits in a group of someone else', async () => {
-  const { member } = await setUpDevices();
+  const { member } = await setUpVisitedPlace();
 
   await detachFromAccount(member.store);
 
@@ -33,7 +19,7 @@ it('keeps only the user’s visits in a group of someone else', async () => {
 });
 
 it('makes shared groups private', async () => {
-  const { member } = await setUpDevices();
+  const { member } = await setUpVisitedPlace();
 
   await detachFromAccount(member.store);
 
@@ -41,7 +27,7 @@ it('makes shared groups private', async () => {
 });
 
 it('leaves records that a new account accepts', async () => {
-  const { member } = await setUpDevices();
+  const { member } = await setUpVisitedPlace();
   await detachFromAccount(member.store);
   await member.signIn('new-user');
 
@@ -53,7 +39,7 @@ it('leaves records that a new account accepts', async () => {
 });
 
 it('leaves the records of another account alone', async () => {
-  const { member } = await setUpDevices();
+  const { member } = await setUpVisitedPlace();
   await member.signIn('other-user');
   const { state } = member;
 
@@ -63,7 +49,7 @@ it('leaves the records of another account alone', async () => {
 });
 
 it.each([1, 2, 3, 4, 5, 6])('loses nothing when killed after %i writes', async (writeCount) => {
-  const { member } = await setUpDevices();
+  const { member } = await setUpVisitedPlace();
 
   await member.crashDuring(() => detachFromAccount(member.store), writeCount);
 

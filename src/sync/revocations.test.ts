@@ -1,25 +1,14 @@
 import { GROUP_NAMES } from '../../dev/createStandaloneEngine';
 import { setUpSharedGroup } from '../../test/support/setUpSharedGroup';
+import { MEMBER_DATE, setUpVisitedPlace } from '../../test/support/setUpVisitedPlace';
 import { syncInOrder } from '../../test/support/SyncDevice';
 import { deleteGroup } from '../store/actions/groupActions';
 import { deletePlace, updatePlace } from '../store/actions/placeActions';
 import { recordVisit } from '../store/actions/visitActions';
 import { removeLeftGroup } from './revocations';
 
-const MEMBER_DATE = '2025-03-01';
-const OWNER_DATE = '2025-03-02';
 const LATER_DATE = '2025-03-03';
 const EXPECTED_COPY = { name: 'Café Lune', group: 'Lunch (copy)', dates: [MEMBER_DATE] };
-
-async function setUpVisitedPlace() {
-  const context = await setUpSharedGroup();
-  const { owner, member, place } = context;
-  recordVisit(member.store, place.id, MEMBER_DATE);
-  recordVisit(owner.store, place.id, OWNER_DATE);
-  await syncInOrder(owner, member);
-
-  return context;
-}
 
 describe('a member keeps a visited place with their own visits', () => {
   it.each([

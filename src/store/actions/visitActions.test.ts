@@ -8,7 +8,7 @@ const PLACE_ID = 'place-01';
 
 let store;
 
-function getDaysSince() {
+function getStoredDaysSince() {
   return selectPlaceStatus(store.getState(), PLACE_ID, TEST_TODAY).daysSince;
 }
 
@@ -35,7 +35,7 @@ it('keeps the latest date when an earlier visit is added', () => {
   recordVisit(store, PLACE_ID, getDateDaysAgo(2));
   recordVisit(store, PLACE_ID, getDateDaysAgo(9));
 
-  expect(getDaysSince()).toBe(2);
+  expect(getStoredDaysSince()).toBe(2);
 });
 
 it.each(['2027-01-10', '2026-02-30', 'yesterday'])('refuses the date %s', (date) => {
@@ -47,7 +47,7 @@ it.each(['2027-01-10', '2026-02-30', 'yesterday'])('refuses the date %s', (date)
 it('restores the never-visited state when the only visit is deleted', () => {
   deleteVisits(store, PLACE_ID, [recordVisit(store, PLACE_ID).visitId]);
 
-  expect(getDaysSince()).toBeNull();
+  expect(getStoredDaysSince()).toBeNull();
 });
 
 it('advances updatedAt when the clock has not moved', () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/domain/calendarDate';
 import { createPlaceEntry } from '../../../src/domain/placeEntry';
 import { buildGroup, buildPlace, buildVisit, TEST_NOW } from '../../support/builders';
 import { deleteVisit } from '../../support/deleteVisit';
@@ -8,7 +9,6 @@ import { renderSheet } from '../place-sheet/renderSheet';
 
 const OWNER_CODE = 'K7QM4XPD';
 const MEMBER_CODE = 'R4TN8WZC';
-const ONE_DAY_MS = 86_400_000;
 
 async function renderHistory(placeOverrides, seed = {}) {
   await renderSheet(placeOverrides, seed);
@@ -16,7 +16,7 @@ async function renderHistory(placeOverrides, seed = {}) {
 }
 
 /** The owner and the member who is viewing have each recorded today. */
-function renderSharedHistory(currentPeriodEnd = TEST_NOW + ONE_DAY_MS) {
+function renderSharedHistory(currentPeriodEnd = TEST_NOW + MILLISECONDS_PER_DAY) {
   const visits = [buildVisit({ createdBy: MEMBER_CODE }), buildVisit({ createdBy: OWNER_CODE })];
 
   return renderHistory(
@@ -63,7 +63,7 @@ describe('in a shared group', () => {
   });
 
   it('offers no deletion once the plan has lapsed', async () => {
-    await renderSharedHistory(TEST_NOW - ONE_DAY_MS);
+    await renderSharedHistory(TEST_NOW - MILLISECONDS_PER_DAY);
 
     expect(screen.getByLabelText(/^Today/).props.accessibilityActions).toBeUndefined();
   });
