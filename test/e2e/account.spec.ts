@@ -4,22 +4,26 @@ import { openSettingsRow, signIn, subscribe } from './support/account';
 import { expect, test } from './support/fixtures';
 import { openScenario, openTab, pressButton } from './support/preview';
 
-test('a lapsed plan shows a banner, keeps local data editable and does not sync', async ({
-  page,
-}) => {
+const LAPSED_BANNER = /Your plan has ended/;
+
+test('a lapsed plan shows a banner', async ({ page }) => {
+  await openScenario(page, 'plan-lapsed');
+
+  await expect(page.getByRole('button', { name: LAPSED_BANNER })).toBeVisible();
+});
+
+test('a visit that is recorded with a lapsed plan does not sync', async ({ page }) => {
   const requestPaths: string[] = [];
   page.on('request', (request) => requestPaths.push(new URL(request.url()).pathname));
-  const banner = page.getByRole('button', { name: /Your plan has ended/ });
   await openScenario(page, 'plan-lapsed');
-  await expect(banner).toBeVisible();
-
   await openTab(page, 'Lists');
   await pressButton(page, 'Visited today: Horno Sur');
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
 
   // With a plan, a launch would push the visit at once.
   await openScenario(page, 'plan-lapsed');
-  await expect(banner).toBeVisible();
+  await page.getByRole('button', { name: LAPSED_BANNER }).waitFor();
+
   expect(requestPaths).toContain('/subscription');
   expect(requestPaths).not.toContain('/sync');
 });

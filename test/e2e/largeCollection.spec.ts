@@ -37,3 +37,11 @@ test('an interval change recounts a group at 10,000 places', async ({ page }) =>
 
   await expect(page.getByRole('button', { name: /^Lunch Every 90 days/ })).not.toContainText('due');
 });
+
+test('the map opens a sheet and its history at 10,000 places', async ({ page }) => {
+  await pressButton(page, /Go next/);
+
+  await pressButton(page, 'History');
+
+  await expect(page.getByText('No visits yet')).toBeVisible();
+});
