@@ -12,11 +12,11 @@ import {
 /** Parents come before their children. */
 export const RECORD_TYPES = ['group', 'place', 'visit'] as const;
 
-export const MAX_GROUP_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 2000;
-export const MAX_ADDRESS_LENGTH = 300;
-export const MAX_PROVIDER_ID_LENGTH = 100;
-export const MAX_HOURS_JSON_LENGTH = 2000;
+const MAX_GROUP_NAME_LENGTH = 40;
+const MAX_NOTE_LENGTH = 2000;
+const MAX_ADDRESS_LENGTH = 300;
+const MAX_PROVIDER_ID_LENGTH = 100;
+const MAX_HOURS_JSON_LENGTH = 2000;
 const MAX_INTERVAL_DAYS = 365;
 
 const pushedRecordSchema = z.object({

@@ -37,8 +37,6 @@ export interface OsmBlock {
   progress: number;
 }
 
-export class OsmFileError extends Error {}
-
 const FILE_SIGNATURE = 'OSMHeader';
 const SIGNATURE_SEARCH_BYTES = 32;
 
@@ -58,14 +56,14 @@ export async function* readOsmFile(filePath: string): AsyncGenerator<OsmBlock> {
   const file = await open(filePath).catch((error: NodeJS.ErrnoException) => {
     const reason = error.code === 'ENOENT' ? 'the file does not exist' : error.message;
 
-    throw new OsmFileError(`Cannot open ${filePath}: ${reason}`);
+    throw new Error(`Cannot open ${filePath}: ${reason}`);
   });
 
   try {
     await checkSignature(file);
     yield* readBlocks(file);
   } catch (error) {
-    throw new OsmFileError(
+    throw new Error(
       `${filePath} is damaged or is not an .osm.pbf file: ${(error as Error).message}`,
     );
   } finally {
