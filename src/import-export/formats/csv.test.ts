@@ -78,6 +78,7 @@ it.each([
   ['one coordinate', 'Sur,48.85,', 'invalidPosition'],
   ['a latitude above 90', 'Sur,139.7,35.6', 'invalidPosition'],
   ['more cells than the header', 'Sur,48,85,2,35,Lunch,,Soup', 'extraCells'],
+  ['unquoted decimal commas', 'Sur,48,85,2,35,', 'extraCells'],
 ])('lists a row with %s as skipped', async (_, row, reason) => {
   expect(await parseCsv(buildCsv(row))).toMatchObject({
     places: [],

@@ -4,8 +4,20 @@ import { parseCsvTable, type CsvRow, type CsvTable } from '../parsing/csvTable';
 import { readFields, toText } from '../parsing/fieldLabels';
 import { mapFieldsToRow, type RowSource, type SourceRow } from '../parsing/sourceRow';
 
+const FOUR_WHOLE_NUMBERS = /^ *-?\d+\t\d+\t *-?\d+\t\d+ *(\t|$)/;
+
 function hasText(cell: string): boolean {
   return cell.trim() !== '';
+}
+
+/** Unquoted, `48,85,2,35` splits into four whole numbers, the first two under the coordinates. */
+function hasSplitDecimals(columns: CsvTable['columns'], cells: string[]): boolean {
+  const firstIndex = Math.min(
+    columns.get('latitude') ?? Infinity,
+    columns.get('longitude') ?? Infinity,
+  );
+
+  return FOUR_WHOLE_NUMBERS.test(cells.slice(firstIndex).join('\t'));
 }
 
 function readRow({ columns, labels }: CsvTable, { cells, rowNumber }: CsvRow): SourceRow {
@@ -13,7 +25,8 @@ function readRow({ columns, labels }: CsvTable, { cells, rowNumber }: CsvRow): S
   const row = { ...mapFieldsToRow(fields), rowNumber };
 
   // An unquoted separator shifts the cells after it, which can yield a valid but wrong position.
-  const hasExtraCells = cells.slice(labels.length).some(hasText);
+  const hasExtraCells =
+    cells.slice(labels.length).some(hasText) || hasSplitDecimals(columns, cells);
 
   return hasExtraCells ? { ...row, skipReason: 'extraCells' } : row;
 }

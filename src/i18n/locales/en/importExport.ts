@@ -99,7 +99,7 @@ export const importExport = {
       notAPoint: 'A route or an area, not a place',
       invalidDate: 'Last visit is not a date',
       futureDate: 'Last visit is in the future',
-      extraCells: 'More cells than the header has',
+      extraCells: 'A comma or separator splits one of its cells',
       duplicate: 'Listed twice, so joined with the first',
       review: 'A review, not a saved place',
       unreadableRow: 'Could not be read',
