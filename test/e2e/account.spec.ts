@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { openSettingsRow, signIn, subscribe } from './support/account';
+import { openSettingsRow, signIn, buyPlan } from './support/account';
 import { expect, test } from './support/fixtures';
 import { openScenario, openTab, pressButton } from './support/preview';
 
@@ -35,7 +35,7 @@ test('a second phone gets the user code and the plan of the account', async ({
   const subject = randomUUID();
   await openScenario(page, 'fresh');
   const userCode = await signIn(page, subject);
-  await subscribe(page);
+  await buyPlan(page);
 
   const secondPhone = await openDevice();
   await openScenario(secondPhone, 'fresh');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openSettingsRow, signIn, subscribe } from './support/account';
+import { openSettingsRow, signIn, buyPlan } from './support/account';
 import { expect, test } from './support/fixtures';
 import { tapPin } from './support/map';
 import { openScenario, openTab, pressButton } from './support/preview';
@@ -35,7 +35,7 @@ test('an invitation shares a group only once it is accepted', async ({
   const invitee = await openDevice();
   await openScenario(invitee, 'fresh');
   const inviteeCode = await signIn(invitee);
-  await subscribe(invitee);
+  await buyPlan(invitee);
 
   await inviteToLunch(owner, inviteeCode);
   await expect(owner.getByText('Invited today')).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { openSettingsRow, signIn, subscribe } from './support/account';
+import { openSettingsRow, signIn, buyPlan } from './support/account';
 import { expect, test } from './support/fixtures';
 import { openScenario, openTab, pressButton } from './support/preview';
 
@@ -18,7 +18,7 @@ async function backUpDemoPlaces(page: Page) {
   const subject = randomUUID();
   await openScenario(page, 'demo');
   await signIn(page, subject);
-  await subscribe(page);
+  await buyPlan(page);
   await startBackup(page, 'Upload');
 
   return subject;

@@ -27,7 +27,7 @@ export async function signIn(page: Page, subject?: string) {
 }
 
 /** Buys the plan for the signed-in user. Ends on Settings. */
-export async function subscribe(page: Page) {
+export async function buyPlan(page: Page) {
   await openSettingsRow(page, 'Plan');
   await pressButton(page, /^Subscribe ·/);
   await expect(page.getByText('Active', { exact: true })).toBeVisible();
