@@ -10,7 +10,7 @@ import { getDueColor } from '../styles/dueColor';
 import { STAR_PATH } from '../styles/shapes';
 import { Text } from './Text';
 
-/** The shapes are drawn in a 100×100 box. */
+const VIEW_BOX = '0 0 100 100';
 const CENTER = { cx: 50, cy: 50 };
 const RING = { ...CENTER, r: 43, strokeWidth: 10 };
 const RING_LENGTH = 2 * Math.PI * RING.r;
@@ -20,26 +20,26 @@ const FONT_SCALE = 0.35;
 const LONG_COUNT_FONT_SCALE = 0.26;
 const MIN_LONG_COUNT = 100;
 
-function NeverVisitedDisc(): ReactNode {
+export function NeverVisitedDisc({ size }: { size: number }): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <>
+    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden>
       <Circle {...CENTER} r={50} fill={colors.neverVisitedHalo} />
       <Circle {...CENTER} r={43} fill={colors.neverVisited} />
       <Path d={STAR_PATH} transform="translate(29 29) scale(1.75)" fill={colors.onNeverVisited} />
-    </>
+    </Svg>
   );
 }
 
-function ProgressRing({ dueRatio }: { dueRatio: number }): ReactNode {
+function ProgressRing({ dueRatio, size }: { dueRatio: number; size: number }): ReactNode {
   const color = getDueColor(dueRatio);
 
   // On the day of a visit the arc has no length, so the track itself carries the red.
   const trackOpacity = dueRatio === 0 ? 0.55 : 0.22;
 
   return (
-    <>
+    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden>
       <Circle {...CENTER} r={RING.r - RING.strokeWidth / 2} fill={color} fillOpacity={0.1} />
       <Circle {...RING} fill="none" stroke={color} strokeOpacity={trackOpacity} />
       <Circle
@@ -50,7 +50,7 @@ function ProgressRing({ dueRatio }: { dueRatio: number }): ReactNode {
         strokeDasharray={[RING_LENGTH * clampDueRatio(dueRatio), RING_LENGTH]}
         transform="rotate(-90 50 50)"
       />
-    </>
+    </Svg>
   );
 }
 
@@ -66,9 +66,11 @@ export function DueBadge({ status, size = 48 }: DueBadgeProps): ReactNode {
 
   return (
     <View accessible role="img" aria-label={formatLastVisit(status)} style={styles.badge}>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        {daysSince === null ? <NeverVisitedDisc /> : <ProgressRing dueRatio={dueRatio} />}
-      </Svg>
+      {daysSince === null ? (
+        <NeverVisitedDisc size={size} />
+      ) : (
+        <ProgressRing dueRatio={dueRatio} size={size} />
+      )}
       {daysSince !== null && (
         <Text
           variant="section"

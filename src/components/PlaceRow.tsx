@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: 0 },
   nameLine: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -42,6 +42,10 @@ export function foldText(text: string): string {
     .replace(REPLACEABLE_CHARACTERS, (character) => ASCII_EQUIVALENTS[character] ?? character);
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function compareText(first: string, second: string): number {
   return collator.compare(first, second);
 }

@@ -1,6 +1,7 @@
 import { useLocationFix } from '../contexts/LocationContext';
 import { useAppState } from '../contexts/StoreContext';
 import { getDistanceMeters, type Coordinates } from '../domain/geo';
+import { preventLineBreaks } from '../domain/text';
 import { formatDistance } from '../i18n/formatDistance';
 
 export interface Distance {
@@ -13,5 +14,10 @@ export function useDistance(destination: Coordinates): Distance | null {
   const { fix, isStale } = useLocationFix();
   const unit = useAppState((state) => state.settings.unit);
 
-  return fix && { label: formatDistance(getDistanceMeters(fix, destination), unit), isStale };
+  return (
+    fix && {
+      label: preventLineBreaks(formatDistance(getDistanceMeters(fix, destination), unit)),
+      isStale,
+    }
+  );
 }

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import { preventLineBreaks } from '../domain/text';
+
 const NEAR_MONTH_COUNT = 6;
 
 /** Formats a calendar date or a timestamp as "4 Jan", with the year unless it is that of `today`. */
@@ -11,5 +13,5 @@ export function formatDate(date: string | number, today: string): string {
 export function formatDateWithWeekday(date: string, today: string): string {
   const isNear = Math.abs(moment(date).diff(today, 'months')) < NEAR_MONTH_COUNT;
 
-  return moment(date).format(isNear ? 'ddd, D MMM' : 'ddd, D MMM YYYY');
+  return preventLineBreaks(moment(date).format(isNear ? 'ddd, D MMM' : 'ddd, D MMM YYYY'));
 }

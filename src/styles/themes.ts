@@ -99,7 +99,8 @@ export const darkTheme: Theme = {
   gradients: { ...sharedGradients, header: ['#0C4A5B', '#3B3A30'] },
   shadows: {
     card: '0 4px 14px rgba(0, 0, 0, 0.18)',
-    control: '0 1px 3px rgba(0, 0, 0, 0.4)',
-    floating: '0 3px 14px rgba(0, 0, 0, 0.5)',
+    // A shadow cannot separate two dark surfaces, so these start with a hairline ring.
+    control: '0 0 0 1px rgba(255, 255, 255, 0.1), 0 1px 3px rgba(0, 0, 0, 0.4)',
+    floating: '0 0 0 1px rgba(255, 255, 255, 0.16), 0 3px 14px rgba(0, 0, 0, 0.5)',
   },
 };

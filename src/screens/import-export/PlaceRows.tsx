@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupSwatch } from '../../components/GroupSwatch';
+import { NeverVisitedDisc } from '../../components/DueBadge';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -45,13 +46,7 @@ export function NewPlaceRow({ place }: { place: ImportedPlace }): ReactNode {
     <ListRow
       title={place.name}
       subtitle={lines.filter(Boolean).join('\n')}
-      leading={
-        lastVisitDate ? (
-          <IconTile icon="time-outline" />
-        ) : (
-          <IconTile icon="sparkles" tone="neverVisited" />
-        )
-      }
+      leading={lastVisitDate ? <IconTile icon="time-outline" /> : <NeverVisitedDisc size={36} />}
     />
   );
 }
