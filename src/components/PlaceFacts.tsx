@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Group } from '../domain/records';
+import { preventLineBreaks } from '../domain/text';
 import type { Distance } from '../hooks/useDistance';
 import { useOpenStatus } from '../hooks/useOpenStatus';
 import { typography } from '../styles/tokens';
@@ -42,11 +43,13 @@ export function DistanceFact({
   distance,
   color,
 }: { distance: Distance } & Pick<TextProps, 'color'>): ReactNode {
+  const label = preventLineBreaks(distance.label);
+
   return distance.isStale ? (
-    distance.label
+    label
   ) : (
     <Text variant="secondaryStrong" color={color}>
-      {distance.label}
+      {label}
     </Text>
   );
 }

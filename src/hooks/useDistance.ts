@@ -1,7 +1,6 @@
 import { useLocationFix } from '../contexts/LocationContext';
 import { useAppState } from '../contexts/StoreContext';
 import { getDistanceMeters, type Coordinates } from '../domain/geo';
-import { preventLineBreaks } from '../domain/text';
 import { formatDistance } from '../i18n/formatDistance';
 
 export interface Distance {
@@ -16,7 +15,7 @@ export function useDistance(destination: Coordinates): Distance | null {
 
   return (
     fix && {
-      label: preventLineBreaks(formatDistance(getDistanceMeters(fix, destination), unit)),
+      label: formatDistance(getDistanceMeters(fix, destination), unit),
       isStale,
     }
   );
