@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '../styles/themes';
 import { spacing } from '../styles/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** With large text, the value wraps below the title instead of squeezing it. */
+const MIN_TEXT_WIDTH = 70;
 
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -30,20 +33,24 @@ export function ListRow({
   hasChevron = false,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textMuted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? <Text color="textMuted">{value}</Text> : null}
       </View>
-      {value ? <Text color="textMuted">{value}</Text> : null}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
@@ -69,5 +76,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1, paddingVertical: spacing.xxs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xxs },
 });
