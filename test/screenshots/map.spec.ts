@@ -18,7 +18,7 @@ for (const [state, scenario, expectedText] of [
 }
 
 for (const [state, scenario, expectedText] of [
-  ['populated', 'demo', /^\d+ m$/],
+  ['populated', 'demo', /^\d+\sm$/],
   ['locating', 'locating', 'Go next'],
   ['location-denied', 'location-denied', 'Location off — enable in settings'],
 ] as const) {
