@@ -51,7 +51,7 @@ describe('a killed instance and dropped database connections', { timeout: 300_00
 
     async function startServer() {
       const server = await startServerProcess(['dev/main.ts', '--no-seed'], databaseUrl);
-      onTestFinished(() => server.stop('SIGKILL'));
+      onTestFinished(() => server.stopProcess('SIGKILL'));
 
       return server;
     }
@@ -80,7 +80,7 @@ describe('a killed instance and dropped database connections', { timeout: 300_00
         );
 
         if (++writeCount === WRITE_COUNT_BEFORE_FAULTS) {
-          await Promise.all([killedServer.stop('SIGKILL'), dropConnections(databaseUrl)]);
+          await Promise.all([killedServer.stopProcess('SIGKILL'), dropConnections(databaseUrl)]);
         }
       }
 
